@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { MAX_SCANS_PER_BATCH } from '../limits.js';
+import * as field from './fields.js';
+
+export const scanSchema = z
+  .object({
+    id: field.id,
+    tripId: field.id,
+    passToken: field.token.optional(),
+    subscriptionId: field.id.optional(),
+    scannedAt: field.instant,
+    offline: z.boolean('required'),
+  })
+  .refine((scan) => scan.passToken || scan.subscriptionId, 'required');
+
+// Only ids are checked here: a malformed scan gets its own result and holds up no other.
+export const scanBatchSchema = z.object({
+  scans: z.array(z.looseObject({ id: field.id }), 'required').max(MAX_SCANS_PER_BATCH, 'too_many'),
+});

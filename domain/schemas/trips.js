@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { DAY } from '../time.js';
+import * as field from './fields.js';
+
+export const positionSchema = z.object({
+  lat: field.latitude,
+  lng: field.longitude,
+  ageMs: z.number('required').min(0, 'too_small').max(DAY, 'too_large'),
+  accuracy: z.number('required').nullish(),
+  heading: z.number('required').nullish(),
+  speed: z.number('required').nullish(),
+});
+
+export const cancellationSchema = z.object({ reason: field.message });
+
+export const noticeSchema = z
+  .object({
+    id: field.id.optional(),
+    lineId: field.id,
+    text: field.message,
+    tripId: field.id.nullish(),
+    newTime: field.timeOfDay.nullish(),
+  })
+  .refine((notice) => notice.tripId || !notice.newTime, {
+    path: ['tripId'],
+    error: 'trip_for_new_time',
+  });
