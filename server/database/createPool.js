@@ -1,0 +1,28 @@
+import pg from 'pg';
+
+import { SECOND } from '../../domain/time.js';
+
+const { DATE, INT8, NUMERIC, TIME } = pg.types.builtins;
+
+// Values leave the database in the form that the API gives them.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, (date) => date);
+types.setTypeParser(TIME, (time) => time.slice(0, 'HH:mm'.length));
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(INT8, Number);
+
+export const createPool = (databaseUrl, logger) => {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10 * SECOND,
+    types,
+  });
+
+  // A lost connection raises an error on its client and, if idle, on the pool. Unheard, either
+  // would end the process.
+  const logLoss = (error) => logger.warn({ code: error.code }, 'Lost a database connection');
+  pool.on('error', logLoss);
+  pool.on('connect', (client) => client.on('error', logLoss));
+
+  return pool;
+};

@@ -1,0 +1,29 @@
+import express from 'express';
+import helmet from 'helmet';
+
+import { notFound } from './Refusal.js';
+import { answerError } from './answerError.js';
+import { createRouter } from './createRouter.js';
+import { logRequests } from '../logging.js';
+import { routes } from '../routes.js';
+
+export const createApp = (services, trustProxy) => {
+  const app = express();
+  app.set('trust proxy', trustProxy);
+  app.set('etag', false);
+
+  app.use(logRequests(services.logger));
+  app.use(helmet());
+  app.use((request, response, next) => {
+    response.set('Server-Time', services.clock.now().toISOString());
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(createRouter(routes, services));
+  app.use(() => {
+    throw notFound('route');
+  });
+  app.use(answerError(services.logger));
+
+  return app;
+};
