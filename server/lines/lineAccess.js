@@ -21,3 +21,12 @@ export const checkRunsLine = async (db, user, lineId) => {
   if (!line) throw notFound('line');
   if (!line.isStaff) throw forbidden();
 };
+
+/** Holds a line of the user's organization for the transaction, so that its edits take turns. */
+export const lockLine = async (db, user, lineId) => {
+  const line = await queryOne(db, 'SELECT id FROM lines WHERE id = $1 AND org_id = $2 FOR UPDATE', [
+    lineId,
+    user.orgId,
+  ]);
+  if (!line) throw notFound('line');
+};
