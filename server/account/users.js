@@ -1,7 +1,7 @@
 import { ACCOUNT_CODE_LENGTH } from '../../domain/limits.js';
 import { randomDigits } from '../auth/secrets.js';
 import { queryOne } from '../database/query.js';
-import { Refusal } from '../http/Refusal.js';
+import { notFound, Refusal, signedOut } from '../http/Refusal.js';
 import { utcOffsetIn } from '../localTime.js';
 
 export const createUser = async (db, user) => {
@@ -28,18 +28,48 @@ export const createUser = async (db, user) => {
   return created.id;
 };
 
+// Named, so that each connection plans it once: every sign-in runs it.
+const READ_USER = {
+  name: 'read-user',
+  text: `
+    SELECT users.id, users.name, phone, role, rider_type, org_id, governorate_id, locale,
+      account_code, bus_alert_minutes, deletion_requested_at, created_at, time_zone,
+      EXISTS (
+        SELECT FROM fingerprints WHERE user_id = users.id AND expires_at > $2
+      ) AS biometric_enabled,
+      json_build_object(
+        'id', org_id, 'name', organizations.name, 'type', type, 'paymentNote', payment_note
+      ) AS organization
+    FROM users JOIN organizations ON organizations.id = org_id
+    WHERE users.id = $1`,
+};
+
 export const readUser = async (db, userId, now) => {
-  const { timeZone, ...user } = await queryOne(
-    db,
-    `SELECT users.id, users.name, phone, role, rider_type, org_id, governorate_id, locale,
-       account_code, bus_alert_minutes, deletion_requested_at, created_at, time_zone,
-       json_build_object(
-         'id', org_id, 'name', organizations.name, 'type', type, 'paymentNote', payment_note
-       ) AS organization
-     FROM users JOIN organizations ON organizations.id = org_id
-     WHERE users.id = $1`,
-    [userId]
-  );
+  const row = await queryOne(db, READ_USER, [userId, now]);
+  if (!row) throw signedOut();
+
+  const { timeZone, ...user } = row;
   const utcOffsetMinutes = utcOffsetIn(timeZone, now);
   return { ...user, organization: { ...user.organization, utcOffsetMinutes } };
+};
+
+export const changeUser = async ({ user, body }, { pool, clock }) => {
+  const { name, governorateId, locale, busAlertMinutes } = body;
+  if (governorateId) {
+    const known = await queryOne(pool, 'SELECT id FROM governorates WHERE id = $1', [
+      governorateId,
+    ]);
+    if (!known) throw notFound('governorate');
+  }
+
+  await pool.query(
+    `UPDATE users SET
+       name = coalesce($2, name),
+       governorate_id = coalesce($3, governorate_id),
+       locale = coalesce($4, locale),
+       bus_alert_minutes = coalesce($5, bus_alert_minutes)
+     WHERE id = $1`,
+    [user.id, name, governorateId, locale, busAlertMinutes]
+  );
+  return readUser(pool, user.id, clock.now());
 };

@@ -1,5 +1,5 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { webcrypto } from 'node:crypto';
+import { createHmac, webcrypto } from 'node:crypto';
 
 import { signedOut } from '../http/Refusal.js';
 
@@ -30,5 +30,9 @@ export const createTokens = (tokenSecret, clock) => {
     }
   };
 
-  return { sign, verify };
+  /** A hash that nobody can make, or test a guess against, without the server's secret. */
+  const keyedHash = (purpose, text) =>
+    createHmac('sha256', `${purpose}:${tokenSecret}`).update(text).digest('base64url');
+
+  return { sign, verify, keyedHash };
 };

@@ -12,6 +12,11 @@ export const forbidden = () => new Refusal(403, 'forbidden', 'Your role does not
 
 export const notFound = (thing) => new Refusal(404, 'not_found', `There is no such ${thing}.`);
 
+export const tooManyRequests = (retryInSeconds) =>
+  new Refusal(429, 'too_many_requests', 'Too many requests. Wait, then try again.', {
+    retryInSeconds,
+  });
+
 /** `fields` maps each bad field to its problem, such as `{ phone: 'phone_invalid' }`. */
 export const invalidInput = (fields) => {
   const problems = Object.entries(fields).map(([field, problem]) => `${field} (${problem})`);

@@ -19,7 +19,9 @@ const checkIds = (params) => {
 
 const admit = (access, services) => async (request, response, next) => {
   const token = request.get('Authorization')?.replace(/^Bearer /i, '');
-  response.locals.caller = await access({ token, address: request.ip }, services);
+  const caller = await access({ token, address: request.ip }, services);
+  if (caller.user) await services.rateLimits.callsByUser.spend(caller.user.id);
+  response.locals.caller = caller;
   next();
 };
 

@@ -29,3 +29,5 @@ CREATE TABLE users (
   deletion_requested_at timestamptz,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX ON users (org_id, role);
+CREATE INDEX ON users (org_id) WHERE deletion_requested_at IS NOT NULL;
