@@ -7,8 +7,8 @@ export const scanSchema = z
   .object({
     id: field.id,
     tripId: field.id,
-    passToken: field.token.optional(),
-    subscriptionId: field.id.optional(),
+    passToken: field.token.nullish(),
+    subscriptionId: field.id.nullish(),
     scannedAt: field.instant,
     offline: z.boolean('required'),
   })

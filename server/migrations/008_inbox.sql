@@ -14,4 +14,5 @@ CREATE TABLE inbox_items (
   UNIQUE (user_id, kind, once_key)
 );
 CREATE INDEX ON inbox_items (user_id, serial);
-CREATE INDEX ON inbox_items (user_id) WHERE read_at IS NULL;
+CREATE INDEX ON inbox_items (user_id, serial) WHERE read_at IS NULL;
+CREATE INDEX ON inbox_items (created_at);

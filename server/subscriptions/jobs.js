@@ -1,1 +1,55 @@
-export const subscriptionJobs = [];
+import { expiredAlert, expiringAlert } from './alerts.js';
+import { addDaysTo } from '../../domain/time.js';
+import { inTransaction, queryAll } from '../database/query.js';
+import { dateIn, instantIn } from '../localTime.js';
+
+const REMINDER_DAYS = 3;
+
+const LINES_IN_ZONE = `
+  SELECT lines.id FROM lines JOIN organizations ON organizations.id = org_id WHERE time_zone = $1`;
+
+const expireEnded = (db, timeZone, today) =>
+  queryAll(
+    db,
+    `WITH ended AS (
+       UPDATE subscriptions SET status = status_on(subscriptions, $2)
+       WHERE status = 'active' AND end_at < $2 AND line_id IN (${LINES_IN_ZONE})
+       RETURNING *
+     )
+     SELECT id, user_id, line_id, end_at, line FROM ended JOIN line_badges USING (line_id)
+     WHERE status = 'expired'`,
+    [timeZone, today]
+  );
+
+const readDueForRenewal = (db, timeZone, today) =>
+  queryAll(
+    db,
+    `SELECT id, user_id, line_id, end_at, line FROM subscriptions JOIN line_badges USING (line_id)
+     WHERE status = 'active' AND end_at BETWEEN $2 AND $3 AND line_id IN (${LINES_IN_ZONE})
+       AND NOT EXISTS (
+         SELECT FROM receipts WHERE subscription_id = subscriptions.id AND status = 'pending'
+       )`,
+    [timeZone, today, addDaysTo(today, REMINDER_DAYS)]
+  );
+
+const expireAndRemindIn = (timeZone, { pool, clock, pushGateway }) =>
+  inTransaction(pool, async (db) => {
+    const today = dateIn(timeZone, clock.now());
+    const expired = await expireEnded(db, timeZone, today);
+    await pushGateway.sendEach(db, expired.map(expiredAlert));
+
+    const endOf = ({ endAt }) => instantIn(timeZone, addDaysTo(endAt, 1), '00:00');
+    const due = await readDueForRenewal(db, timeZone, today);
+    const reminders = due.map((subscription) => expiringAlert(subscription, endOf(subscription)));
+    await pushGateway.sendEach(db, reminders);
+  });
+
+const expireAndRemind = async (services) => {
+  const zones = await queryAll(services.pool, 'SELECT DISTINCT time_zone FROM organizations');
+  for (const { timeZone } of zones) await expireAndRemindIn(timeZone, services);
+};
+
+// Hourly, because each organization's day begins at its own midnight.
+export const subscriptionJobs = [
+  { name: 'expire subscriptions', pattern: '5 * * * *', run: expireAndRemind },
+];

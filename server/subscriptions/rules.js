@@ -1,0 +1,43 @@
+import { queryOne } from '../database/query.js';
+import { notFound, Refusal } from '../http/Refusal.js';
+import { readLine } from '../lines/readLines.js';
+
+/** Every change to a rider's subscriptions starts here, so that such changes take turns. */
+export const lockRider = async (db, userId) => {
+  const rider = await queryOne(db, 'SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  if (!rider) throw notFound('rider');
+};
+
+export const checkLineIsActive = async (db, user, lineId) => {
+  const line = await readLine(db, user, lineId);
+  if (!line.active) {
+    throw new Refusal(409, 'line_inactive', 'The line takes no new subscriptions or renewals.');
+  }
+};
+
+export const checkNotCancelled = (subscription) => {
+  if (subscription.status === 'cancelled') {
+    throw new Refusal(409, 'subscription_cancelled', 'The subscription was cancelled.');
+  }
+};
+
+/**
+ * A rider has at most one active or pending subscription to a line. Refuses if another holds that
+ * place, unless it is past its end and only waits for the expiry job.
+ */
+export const makeWayFor = async (db, { id, userId, lineId }, today) => {
+  const other = await queryOne(
+    db,
+    `SELECT id, status_on(subscriptions, $4) AS status FROM subscriptions
+     WHERE id <> $1 AND user_id = $2 AND line_id = $3
+       AND status IN ('pending_payment', 'pending_review', 'active')`,
+    [id, userId, lineId, today]
+  );
+  if (!other) return;
+  if (other.status !== 'expired') {
+    throw new Refusal(409, 'already_subscribed', 'You already have a subscription to this line.', {
+      subscriptionId: other.id,
+    });
+  }
+  await db.query("UPDATE subscriptions SET status = 'expired' WHERE id = $1", [other.id]);
+};
