@@ -48,6 +48,7 @@ export default defineConfig([
     files: ['{server,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['dev/preview/**/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['domain/**/*.js'],
     rules: { ...forbidImports(devCode, appCode, serverCode, platformCode), ...handTimeIn },

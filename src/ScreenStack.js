@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import * as adminScreens from './screens/admin';
+import * as authScreens from './screens/auth';
+import * as riderScreens from './screens/rider';
+import * as settingsScreens from './screens/settings';
+import * as supervisorScreens from './screens/supervisor';
+import { useUser } from './state/user';
+
+const Stack = createNativeStackNavigator();
+
+const forRiders = { ...riderScreens, ...settingsScreens };
+const forSupervisors = { ...forRiders, ...supervisorScreens };
+
+const { SupervisorHome } = supervisorScreens;
+
+// Each stack opens on its first screen.
+const STACKS = {
+  signedOut: { Welcome: authScreens.Welcome, ...authScreens },
+  newRider: { GovernoratePicker: settingsScreens.GovernoratePicker },
+  rider: { Home: riderScreens.Home, ...forRiders },
+  supervisor: { SupervisorHome, ...forSupervisors },
+  admin: { SupervisorHome, ...forSupervisors, ...adminScreens },
+};
+
+const stackNameFor = (user) => {
+  if (!user) return 'signedOut';
+  if (user.role === 'rider' && !user.governorateId) return 'newRider';
+  return user.role;
+};
+
+const ScreenStack = () => {
+  const stackName = stackNameFor(useUser());
+
+  // A new navigationKey closes every open screen, so a change of role starts at the new home.
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Group navigationKey={stackName}>
+        {Object.entries(STACKS[stackName]).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+};
+
+export default ScreenStack;

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import common from '../styles/common';
+import { colors, space } from '../styles/theme';
+
+const FORWARD_ICON = { source: 'chevron-right', direction: 'auto' };
+const chevron = <Icon source={FORWARD_ICON} size={24} color={colors.outline} />;
+
+/** A line of a list. One that can be pressed ends in a chevron, unless `end` is given or null. */
+const Row = ({ title, description, icon, start, onPress, end = onPress && chevron, ...props }) => {
+  const content = (
+    <View style={[common.row, styles.row]}>
+      {icon && <Icon source={icon} size={24} color={colors.teal} />}
+      {start}
+      <View style={common.fill}>
+        <Text variant="bodyLarge">{title}</Text>
+        {description ? (
+          <Text variant="bodyMedium" style={common.muted}>
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {end}
+    </View>
+  );
+
+  if (!onPress) return content;
+  return (
+    <TouchableRipple role="button" onPress={() => onPress()} {...props}>
+      {content}
+    </TouchableRipple>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingHorizontal: space.l, paddingVertical: space.m },
+});
+
+export default Row;

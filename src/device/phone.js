@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import DateTimePicker from './DateTimePicker';
+import biometrics from './biometrics';
+import brightness from './brightness';
+import { reportCrash } from './crashReports';
+import haptics from './haptics';
+import location from './location';
+import maps from './maps';
+import network from './network';
+import notifications from './notifications';
+import photos from './photos';
+import scanner from './scanner';
+import secureStore from './secureStore';
+import server from './server';
+import system from './system';
+
+/** Everything that the app needs from outside itself. Screens get it from `useDevice()`. */
+export default {
+  biometrics,
+  brightness,
+  DateTimePicker,
+  haptics,
+  location,
+  maps,
+  network,
+  notifications,
+  photos,
+  reportCrash,
+  scanner,
+  secureStore,
+  server,
+  storage: AsyncStorage,
+  system,
+};

@@ -1,0 +1,11 @@
+export { default as admin } from './admin';
+export { default as alerts } from './alerts';
+export { default as auth } from './auth';
+export { default as common } from './common';
+export { default as errors } from './errors';
+export { default as fieldErrors } from './fieldErrors';
+export { default as rider } from './rider';
+export { default as scanning } from './scanning';
+export { default as settings } from './settings';
+export { default as tracking } from './tracking';
+export { default as trips } from './trips';

@@ -1,0 +1,1 @@
+export default { chooseGovernorate: 'Choose your governorate' };

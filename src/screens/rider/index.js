@@ -1,0 +1,10 @@
+export { default as BoardingPass } from './BoardingPass/BoardingPass';
+export { default as Home } from './Home/Home';
+export { default as Inbox } from './Inbox/Inbox';
+export { default as LineDetail } from './LineDetail/LineDetail';
+export { default as LinePicker } from './LinePicker/LinePicker';
+export { default as Lines } from './Lines/Lines';
+export { default as Subscribe } from './Subscribe/Subscribe';
+export { default as Subscriptions } from './Subscriptions/Subscriptions';
+export { default as TrackBus } from './TrackBus/TrackBus';
+export { default as UploadReceipt } from './UploadReceipt/UploadReceipt';

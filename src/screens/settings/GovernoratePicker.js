@@ -1,0 +1,56 @@
+import { useSetAtom } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { search } from '../../../domain/search';
+import ActionButton from '../../components/ActionButton';
+import Loaded from '../../components/Loaded';
+import LongList from '../../components/LongList';
+import RadioRow from '../../components/RadioRow';
+import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import StateMessage from '../../components/StateMessage';
+import { changeAccountAtom } from '../../state/account';
+import { useGovernorates } from '../../state/governorates';
+import { useUser } from '../../state/user';
+
+const bothNames = ({ nameAr, nameEn }) => `${nameAr} ${nameEn}`;
+
+const GovernoratePicker = ({ navigation }) => {
+  const { t } = useTranslation();
+  const governoratesQuery = useGovernorates();
+  const changeAccount = useSetAtom(changeAccountAtom);
+  const [governorateId, setGovernorateId] = useState(useUser().governorateId);
+  const [query, setQuery] = useState('');
+
+  const save = async () => {
+    await changeAccount({ governorateId });
+    if (navigation.canGoBack()) navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title={t('settings.chooseGovernorate')}
+      scrolls={false}
+      footer={<ActionButton label={t('common.save')} disabled={!governorateId} onPress={save} />}>
+      <Loaded queries={[governoratesQuery]}>
+        {(governorates) => (
+          <LongList
+            items={search(governorates, query, bothNames)}
+            header={<SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />}
+            empty={<StateMessage icon="magnify" title={t('common.noMatches')} />}
+            renderRow={({ id, name }) => (
+              <RadioRow
+                title={name}
+                isChosen={id === governorateId}
+                onPress={() => setGovernorateId(id)}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default GovernoratePicker;

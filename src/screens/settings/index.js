@@ -1,0 +1,2 @@
+export { default as GovernoratePicker } from './GovernoratePicker';
+export { default as Settings } from './Settings';

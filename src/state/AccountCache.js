@@ -1,0 +1,38 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+
+import { useDevice } from './device';
+import { DAY, SECOND } from '../../domain/time';
+
+// A query sets `meta.savedFor` to stay on the phone for another length of time, or 0 for not at all.
+const SAVED_FOR = 30 * DAY;
+
+// A query whose refresh failed still has its data, and that is just when it is needed.
+const isWorthSaving = ({ state, meta }) =>
+  state.data !== undefined &&
+  Math.abs(Date.now() - state.dataUpdatedAt) < (meta?.savedFor ?? SAVED_FOR);
+
+export const cacheKeyOf = (userId) => `cache/${userId ?? 'signedOut'}`;
+
+const createCache = (storage, userId) => ({
+  client: new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, staleTime: 5 * SECOND, retry: false } },
+  }),
+  persistOptions: {
+    persister: createAsyncStoragePersister({ storage, key: cacheKeyOf(userId) }),
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
+  },
+});
+
+/** Holds one account's server data, and keeps it on the phone for when there is no signal. */
+const AccountCache = ({ userId, children }) => {
+  const { storage } = useDevice();
+  const [cache] = useState(() => createCache(storage, userId));
+
+  return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
+};
+
+export default AccountCache;

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { atom, useSetAtom } from 'jotai';
+
+import { callApiAtom } from './api';
+import { languageAtom } from './language';
+import { keepUserAtom } from './session';
+
+export const changeAccountAtom = atom(null, async (get, set, change) => {
+  await set(keepUserAtom, await set(callApiAtom, 'PATCH /account', change));
+});
+
+// The server writes alerts in the account's language, so it has to learn the phone's.
+const syncAccountAtom = atom(null, async (get, set) => {
+  const user = await set(callApiAtom, 'GET /account');
+  await set(keepUserAtom, user);
+  const locale = get(languageAtom);
+  if (user.locale !== locale) await set(changeAccountAtom, { locale });
+  return user;
+});
+
+/** Reads the account again whenever lists are, so that a new role or payment note shows. */
+export const useAccountSync = () => {
+  const syncAccount = useSetAtom(syncAccountAtom);
+  useQuery({ queryKey: ['/account'], queryFn: () => syncAccount(), meta: { savedFor: 0 } });
+};

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+const FakeDateTimePicker = ({ onPick }) => <View testID="date-time-picker" onPick={onPick} />;
+
+export default FakeDateTimePicker;
