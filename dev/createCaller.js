@@ -19,11 +19,12 @@ export const createCaller = (baseURL, token) => {
     return { status: response.status, body: response.data, headers: response.headers };
   };
 
-  /** Gives the body, and throws on a refusal. */
+  /** Gives the body, and throws an error with the `code` of a refusal. */
   const call = async (route, data) => {
     const { status, body } = await attempt(route, data);
-    if (status >= 400) throw new Error(`${route} answered ${status}: ${body.message}`);
-    return body;
+    if (status < 400) return body;
+    const error = new Error(`${route} answered ${status}: ${body.message}`);
+    throw Object.assign(error, { code: body.code });
   };
 
   return { attempt, call };
