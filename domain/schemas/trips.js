@@ -26,3 +26,14 @@ export const noticeSchema = z
     path: ['tripId'],
     error: 'trip_for_new_time',
   });
+
+export const timetablePageSchema = z.object({
+  after: z.iso
+    .datetime({ local: true, precision: -1, error: 'required' })
+    .startsWith('20', 'date_invalid')
+    .optional(),
+});
+
+export const tripDeletionSchema = z.object({ andLater: z.stringbool('required').optional() });
+
+export const watchSchema = z.object({ lineId: field.id });

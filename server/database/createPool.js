@@ -11,10 +11,14 @@ types.setTypeParser(TIME, (time) => time.slice(0, 'HH:mm'.length));
 types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(INT8, Number);
 
-export const createPool = (databaseUrl, logger) => {
+export const createPool = (databaseUrl, logger, maxConnections = 10) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10 * SECOND,
+    max: maxConnections,
+    // Without it, a connection that only listens would never find out that it is dead.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     types,
   });
 

@@ -1,21 +1,57 @@
+import { refusalFor } from './refusalFor.js';
 import { sessionRoom, userRoom } from './rooms.js';
-import { signedIn } from '../auth/access.js';
-import { SERVER_ERROR } from '../http/answerError.js';
+import { readSessions } from './sessions.js';
+import { socketEvents } from './socketEvents.js';
+import { inBatches } from '../database/inBatches.js';
+import { signedOut } from '../http/Refusal.js';
 
 export const serveSockets = (services) => {
-  const { io } = services;
+  const { io, pool, tokens, rateLimits, logger } = services;
+  const readSession = inBatches((sessionIds) => readSessions(pool, sessionIds));
 
-  io.use(async (socket, next) => {
+  const admit = async (socket, next) => {
     try {
-      socket.data = await signedIn({ token: socket.handshake.auth.token }, services);
+      const { sessionId } = await tokens.verify('access', socket.handshake.auth.token);
+      const session = await readSession(sessionId);
+      if (!session) throw signedOut();
+
+      const user = { id: session.userId, orgId: session.orgId, timeZone: session.timeZone };
+      socket.data = { sessionId, user, lineIds: new Set() };
       next();
     } catch (error) {
-      const data = error.body ?? SERVER_ERROR;
+      const data = refusalFor(error, logger);
       next(Object.assign(new Error(data.message), { data }));
     }
-  });
+  };
 
+  // A session that ended while its socket was being admitted found nothing in its room to close.
+  const confirmSession = async (socket) => {
+    try {
+      if (!(await readSession(socket.data.sessionId))) socket.disconnect(true);
+    } catch {
+      // Unlike after a disconnect, the app connects again by itself.
+      socket.conn.close();
+    }
+  };
+
+  const answer = async (socket, handle, details) => {
+    const acknowledge = details.find((detail) => typeof detail === 'function');
+    try {
+      await rateLimits.callsByUser.spend(socket.data.user.id);
+      const reply = await handle(socket, details[0], services);
+      acknowledge?.(reply);
+    } catch (error) {
+      const refusal = refusalFor(error, logger);
+      acknowledge?.(refusal);
+    }
+  };
+
+  io.use(admit);
   io.on('connection', (socket) => {
     socket.join([userRoom(socket.data.user.id), sessionRoom(socket.data.sessionId)]);
+    for (const [event, handle] of Object.entries(socketEvents)) {
+      socket.on(event, (...details) => answer(socket, handle, details));
+    }
+    confirmSession(socket);
   });
 };

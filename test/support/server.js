@@ -23,26 +23,32 @@ export const createScratchDatabase = async () => {
   return databaseUrlFor(name);
 };
 
+/** Runs a real server on that database. It has `url`, `pool`, `services` and `stop`. */
+export const serveDatabase = async (databaseUrl) => {
+  const logger = pino({}, { write: (line) => server.logLines.push(line) });
+  const pool = createPool(databaseUrl, logger);
+  const running = createServer({ pool, clock, logger, whatsAppSender: whatsApp, ...SECRETS });
+  const port = await running.listen(0, '127.0.0.1');
+  const stop = async () => {
+    await running.close();
+    await pool.end();
+  };
+  return { url: `http://127.0.0.1:${port}`, databaseUrl, pool, services: running.services, stop };
+};
+
 /** Runs the real server on a scratch database for the tests of one file. */
 export const setUpServer = () => {
-  let running;
-
   beforeAll(async () => {
-    const logger = pino({}, { write: (line) => server.logLines.push(line) });
-    const databaseUrl = await createScratchDatabase();
-    const pool = createPool(databaseUrl, logger);
-    running = createServer({ pool, clock, logger, whatsAppSender: whatsApp, ...SECRETS });
-    const port = await running.listen(0, '127.0.0.1');
-    const url = `http://127.0.0.1:${port}`;
-    Object.assign(server, { url, databaseUrl, pool, services: running.services });
+    Object.assign(server, await serveDatabase(await createScratchDatabase()));
   });
-
   beforeEach(() => clock.set(START));
+  afterAll(() => server.stop());
+};
 
-  afterAll(async () => {
-    await running.close();
-    await server.pool.end();
-  });
+/** Puts a new server, with nothing in its memory, in the place of the file's server. */
+export const restartServer = async () => {
+  await server.stop();
+  Object.assign(server, await serveDatabase(server.databaseUrl));
 };
 
 export const callerWith = (token) => createCaller(server.url, token);
