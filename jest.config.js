@@ -41,7 +41,7 @@ export default {
   testTimeout: 60_000,
   maxWorkers: '100%',
   projects: [
-    { displayName: 'node', ...onNode, ...withDatabase, ...testsIn('{domain,server}') },
+    { displayName: 'node', ...onNode, ...withDatabase, ...testsIn('{domain,server,dev,build}') },
     { displayName: 'ios', ...onPhone('ios'), ...testsIn('app') },
     { displayName: 'android', ...onPhone('android'), ...testsIn('app') },
     { displayName: 'acceptance', ...onPhone('android'), ...withDatabase, ...testsIn('acceptance') },
