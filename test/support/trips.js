@@ -47,3 +47,17 @@ export const liveTrip = async ({ id, line }) => {
   const { trips } = await liveLine(line);
   return trips.find((trip) => trip.id === id);
 };
+
+export const alertsOf = async (person, kind) => {
+  const { items } = await person.call('GET /inbox');
+  return items.filter((item) => item.kind === kind);
+};
+
+/** Posts an update that gives the trip a new time, as its organization's admin. */
+export const postNewTime = ({ id, line }, newTime) =>
+  line.organization.admin.attempt('POST /notices', {
+    lineId: line.id,
+    tripId: id,
+    text: 'Fog.',
+    newTime,
+  });

@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+
+import { HOUR } from '../../../domain/time.js';
+import { RATES } from '../../../server/http/createRateLimits.js';
+import { MAX_MESSAGE_BYTES, MAX_WATCHED_LINES } from '../../../server/sockets/limits.js';
+import { socketEvents } from '../../../server/sockets/socketEvents.js';
+import { clock } from '../../support/clock.js';
+import { newLine } from '../../support/lines.js';
+import { newRider } from '../../support/people.js';
+import { server, setUpServer, visitor } from '../../support/server.js';
+import { connect, connectWith, nextEvent } from '../../support/sockets.js';
+
+setUpServer();
+
+afterEach(() => jest.restoreAllMocks());
+
+const EVENTS = Object.keys(socketEvents);
+const SEEDED = { seed: 7, numRuns: 50 };
+const SIGNED_OUT = { data: { code: 'signed_out' } };
+
+const junk = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.uint8Array());
+
+const signOut = ({ session }) =>
+  visitor.call('POST /auth/logout', { refreshToken: session.refreshToken });
+
+test('refuses an expired access token', async () => {
+  const { session } = await newRider();
+
+  clock.advance(HOUR);
+
+  await expect(connectWith(session.accessToken)).rejects.toMatchObject(SIGNED_OUT);
+});
+
+test('refuses the token of a session that has ended', async () => {
+  const rider = await newRider();
+
+  await signOut(rider);
+
+  await expect(connect(rider)).rejects.toMatchObject(SIGNED_OUT);
+});
+
+test('refuses any junk as a token', async () => {
+  const isRefused = (token) => expect(connectWith(token)).rejects.toMatchObject(SIGNED_OUT);
+
+  await fc.assert(fc.asyncProperty(fc.jsonValue({ maxDepth: 2 }), isRefused), SEEDED);
+});
+
+test('closes a socket when its session ends', async () => {
+  const rider = await newRider();
+  const closed = nextEvent(await connect(rider), 'disconnect');
+
+  await signOut(rider);
+
+  expect(await closed).toBe('io server disconnect');
+});
+
+test('closes a socket whose session ended while it was being admitted', async () => {
+  const rider = await newRider();
+  const query = server.pool.query.bind(server.pool);
+  jest.spyOn(server.pool, 'query').mockImplementationOnce(async (...statement) => {
+    const sessions = await query(...statement);
+    await signOut(rider);
+    return sessions;
+  });
+
+  const socket = await connect(rider);
+
+  await expect(socket.timeout(1000).emitWithAck('never:answered')).rejects.toThrow();
+  expect(socket.connected).toBe(false);
+});
+
+test.each(EVENTS)('refuses any junk sent with %s', async (event) => {
+  const socket = await connect(await newRider());
+  const isRefused = async (details) => {
+    const { code } = await socket.emitWithAck(event, ...details);
+    expect(code).toBe('invalid_input');
+  };
+
+  await fc.assert(fc.asyncProperty(fc.array(junk, { maxLength: 3 }), isRefused), SEEDED);
+});
+
+test.each([...EVENTS, 'error', 'trip:changed'])(
+  'goes on answering after junk sent with %s and no acknowledgement',
+  async (event) => {
+    const line = await newLine();
+    const socket = await connect(line.organization.admin);
+
+    for (const value of fc.sample(junk, SEEDED)) socket.emit(event, value);
+
+    expect(await socket.emitWithAck('line:watch', line.id)).toMatchObject({ trips: [] });
+  }
+);
+
+test('closes a socket that sends an oversized message', async () => {
+  const socket = await connect(await newRider());
+
+  const reply = socket.emitWithAck('line:watch', 'x'.repeat(MAX_MESSAGE_BYTES));
+
+  await expect(reply).rejects.toThrow('disconnected');
+});
+
+test('refuses to watch one line too many', async () => {
+  const { organization, governorateId, id } = await newLine();
+  const socket = await connect(organization.admin);
+  const form = { governorateId, name: 'Maadi', direction: 'to_site' };
+  for (let count = 0; count < MAX_WATCHED_LINES; count++) {
+    const line = await organization.admin.call('POST /admin/lines', form);
+    await socket.emitWithAck('line:watch', line.id);
+  }
+
+  expect((await socket.emitWithAck('line:watch', id)).fields).toEqual({ lineId: 'too_many' });
+});
+
+test('refuses the events of a user who has used up their calls', async () => {
+  const rider = await newRider();
+  const socket = await connect(rider);
+  for (let count = 0; count < RATES.callsByUser.points; count++) {
+    await server.services.rateLimits.callsByUser.spend(rider.id);
+  }
+
+  expect((await socket.emitWithAck('line:watch', randomUUID())).code).toBe('too_many_requests');
+});
