@@ -1,20 +1,26 @@
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 
-import { inHashQueue } from './hashQueue.js';
+import { inPasswordQueue } from './passwordQueue.js';
 import { queryOne } from '../database/query.js';
 import { Refusal, signedOut } from '../http/Refusal.js';
 
 // OWASP's settings for argon2id, which is the library's default variant.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
+// More hashes at once would take the processor from position delivery.
+const twoAtATime = pLimit(2);
+
 const wrongPassword = () => new Refusal(403, 'wrong_password', 'The password is wrong.');
 
-export const hashPassword = (password) => inHashQueue(() => hash(password, COST));
+const makeHash = (password) => twoAtATime(() => hash(password, COST));
+
+export const hashPassword = (password) => inPasswordQueue(() => makeHash(password));
 
 const matchesHash = async (password, passwordHash) => {
-  if (passwordHash) return verify(passwordHash, password);
+  if (passwordHash) return twoAtATime(() => verify(passwordHash, password));
   // A phone with no account takes as long to refuse as a wrong password.
-  await hash(password, COST);
+  await makeHash(password);
   return false;
 };
 
@@ -23,7 +29,7 @@ const matchesHash = async (password, passwordHash) => {
  * but only once its turn has come, so that right passwords waiting in the queue don't use it up.
  */
 export const tryPassword = ({ phone, password, passwordHash }, { rateLimits }) =>
-  inHashQueue(async () => {
+  inPasswordQueue(async () => {
     await rateLimits.wrongPasswordsByPhone.spend(phone);
     const isRight = await matchesHash(password, passwordHash);
     if (isRight) await rateLimits.wrongPasswordsByPhone.refund(phone);

@@ -3,7 +3,6 @@ import helmet from 'helmet';
 
 import { notFound } from './Refusal.js';
 import { answerError } from './answerError.js';
-import { createRateLimits } from './createRateLimits.js';
 import { createRouter } from './createRouter.js';
 import { logRequests } from '../logging.js';
 import { routes } from '../routes.js';
@@ -20,7 +19,7 @@ export const createApp = (services, trustProxy) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(createRouter(routes, { ...services, rateLimits: createRateLimits(services) }));
+  app.use(createRouter(routes, services));
   app.use(() => {
     throw notFound('route');
   });

@@ -10,6 +10,7 @@ export const RATES = {
   wrongPasswordsByPhone: allow(10, 15 * MINUTE),
   signInsByAddress: allow(30_000, 15 * MINUTE),
   resetRequestsByAddress: allow(1000, HOUR),
+  receiptsByUser: allow(200, HOUR),
   callsByUser: allow(6000, MINUTE),
 };
 
@@ -50,6 +51,7 @@ export const createRateLimits = ({ pool, tokens }) => {
     wrongPasswordsByPhone: acrossProcesses('wrongPasswordsByPhone'),
     signInsByAddress: acrossProcesses('signInsByAddress'),
     resetRequestsByAddress: acrossProcesses('resetRequestsByAddress'),
+    receiptsByUser: acrossProcesses('receiptsByUser'),
     callsByUser: inThisProcess('callsByUser'),
   };
 };

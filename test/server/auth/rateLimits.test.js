@@ -1,0 +1,143 @@
+import { inPasswordQueue, MAX_WAITING, TURNS_AT_ONCE } from '../../../server/auth/passwordQueue.js';
+import { createRateLimits, RATES } from '../../../server/http/createRateLimits.js';
+import { countBy, inParallel } from '../../support/parallel.js';
+import { newPhone, newRider, PASSWORD } from '../../support/people.js';
+import { server, setUpServer } from '../../support/server.js';
+import {
+  requestCode,
+  resetTokenFor,
+  tryFingerprint,
+  tryLogin,
+  tryNewPassword,
+  turnOnFingerprint,
+} from '../../support/signIn.js';
+
+setUpServer();
+
+// Every test here calls from the same address.
+afterEach(() => server.pool.query('DELETE FROM rate_limits'));
+
+const TOO_MANY = { status: 429, body: { code: 'too_many_requests' } };
+
+const guess = (person, times) => inParallel(times, () => tryLogin(person, 'a wrong guess'));
+
+const useUp = (limit) =>
+  server.pool.query('UPDATE rate_limits SET points = $2 WHERE starts_with(key, $1)', [
+    limit,
+    RATES[limit].points,
+  ]);
+
+describe('wrong passwords', () => {
+  test('are judged exactly ten times out of fifty at once', async () => {
+    const replies = await guess(await newRider(), 50);
+
+    expect(countBy(replies, ({ status }) => status)).toEqual({ 401: 10, 429: 40 });
+  });
+
+  test('are limited alike for a phone with no account', async () => {
+    const replies = await guess({ phone: newPhone() }, 11);
+
+    expect(countBy(replies, ({ status }) => status)).toEqual({ 401: 10, 429: 1 });
+  });
+
+  test('hold up the right one too, for the rest of 15 minutes', async () => {
+    const rider = await newRider();
+    await guess(rider, 10);
+
+    const reply = await tryLogin(rider);
+
+    expect(reply).toMatchObject(TOO_MANY);
+    expect(Math.ceil(reply.body.retryInSeconds / 60)).toBe(15);
+  });
+
+  test('are limited where a password confirms a change', async () => {
+    const rider = await newRider();
+    const change = (currentPassword) =>
+      rider.attempt('POST /account/password', { currentPassword, newPassword: 'a new password' });
+    await inParallel(10, () => change('a wrong guess'));
+
+    expect(await change(PASSWORD)).toMatchObject(TOO_MANY);
+  });
+
+  test('count when another server on the database judged them', async () => {
+    const rider = await newRider();
+    const otherServer = createRateLimits(server.services);
+
+    await inParallel(10, () => otherServer.wrongPasswordsByPhone.spend(rider.phone));
+
+    expect(await tryLogin(rider)).toMatchObject(TOO_MANY);
+  });
+
+  test('hold up nobody else at the address', async () => {
+    const classmate = await newRider();
+
+    await guess({ phone: newPhone() }, 11);
+
+    expect(await tryLogin(classmate)).toMatchObject({ status: 200 });
+  });
+
+  test("don't hold up the owner's fingerprint", async () => {
+    const rider = await newRider();
+    const fingerprint = await turnOnFingerprint(rider);
+
+    await guess(rider, 11);
+
+    expect(await tryFingerprint(fingerprint)).toMatchObject({ status: 200 });
+  });
+
+  test('are forgiven by a reset', async () => {
+    const rider = await newRider();
+    await guess(rider, 11);
+
+    await tryNewPassword(await resetTokenFor(rider), 'a new password');
+
+    expect(await tryLogin(rider, 'a new password')).toMatchObject({ status: 200 });
+  });
+});
+
+test('right passwords use up no tries', async () => {
+  const rider = await newRider();
+
+  const replies = await inParallel(15, () => tryLogin(rider));
+
+  expect(countBy(replies, ({ status }) => status)).toEqual({ 200: 15 });
+});
+
+test('refuses an address that has used up its sign-ins', async () => {
+  const rider = await newRider();
+
+  await useUp('signInsByAddress');
+
+  expect(await tryLogin(rider)).toMatchObject(TOO_MANY);
+});
+
+test('refuses an address that has used up its reset requests', async () => {
+  await requestCode({ phone: newPhone() });
+
+  await useUp('resetRequestsByAddress');
+
+  expect(await requestCode({ phone: newPhone() })).toMatchObject(TOO_MANY);
+});
+
+test('refuses a user who has used up their calls', async () => {
+  const rider = await newRider();
+  const { callsByUser } = server.services.rateLimits;
+
+  await inParallel(RATES.callsByUser.points, () => callsByUser.spend(rider.id));
+
+  expect(await rider.attempt('GET /account')).toMatchObject(TOO_MANY);
+});
+
+test('refuses a sign-in without waiting while the queue of passwords is full', async () => {
+  let finishHashes;
+  const slowHash = new Promise((resolve) => {
+    finishHashes = resolve;
+  });
+  const queued = inParallel(TURNS_AT_ONCE + MAX_WAITING, () => inPasswordQueue(() => slowHash));
+
+  const reply = await tryLogin({ phone: newPhone() });
+  finishHashes();
+  await queued;
+
+  expect(reply).toMatchObject(TOO_MANY);
+});
