@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+
+import Tag from './Tag';
+import { describeOutlook } from '../i18n/describeOutlook';
+import common from '../styles/common';
+import { colors, space } from '../styles/theme';
+
+const SOURCE_ICONS = { live: 'access-point', saved: 'history', offline: 'cloud-off-outline' };
+const LARGEST_HEADLINE_SCALE = 1.4;
+
+/** When the bus comes to one stop and how fresh that is, for an amber ground. */
+const BusOutlook = ({ outlook, isOwnStop }) => {
+  const { figure, title, tag, details, freshness } = describeOutlook(outlook, { isOwnStop });
+
+  return (
+    <View accessible>
+      <View style={[common.wrap, styles.headline]}>
+        <Text
+          variant={figure ? 'displaySmall' : 'titleLarge'}
+          maxFontSizeMultiplier={LARGEST_HEADLINE_SCALE}
+          style={common.shrink}>
+          {figure ?? title}
+        </Text>
+        {tag && <Tag {...tag} />}
+      </View>
+      {details.map((detail) => (
+        <Text key={detail} variant="bodyLarge" numberOfLines={3}>
+          {detail}
+        </Text>
+      ))}
+      {freshness && (
+        <View style={styles.freshness}>
+          <Icon source={SOURCE_ICONS[freshness.source]} size={16} color={colors.text} />
+          <Text variant="labelMedium" style={common.shrink}>
+            {freshness.text}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  headline: { justifyContent: 'space-between', rowGap: 0 },
+  freshness: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
+});
+
+export default BusOutlook;
