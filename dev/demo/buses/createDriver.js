@@ -23,12 +23,16 @@ export const createDriver = (dispatcher, apiUrl) => {
     sharingTokens.delete(trip.id);
   };
 
-  return async (line, trip, now) => {
-    const isOurs = trip.status === 'running' && trip.sharedBy?.id === dispatcher.id;
-    const isOursToStart = trip.status === 'scheduled' && isDemoDeparture(line, trip.departAt);
-    const journey = planJourney(line.route, Date.parse(trip.departsAt));
+  // Its time passed while the demo was not running.
+  const dropMissed = (trip) => dispatcher.call(`DELETE /admin/trips/${trip.id}`);
 
-    if (isOurs && isOver(journey, now)) await end(trip);
-    if ((isOurs || isOursToStart) && isUnderWay(journey, now)) await share(trip, fixAt(journey, now));
+  return async (line, trip, now) => {
+    const isDriving = trip.status === 'running' && trip.sharedBy?.id === dispatcher.id;
+    const isToDrive = trip.status === 'scheduled' && isDemoDeparture(line, trip.departAt);
+    if (!isDriving && !isToDrive) return;
+
+    const journey = planJourney(line.route, Date.parse(trip.departsAt));
+    if (isUnderWay(journey, now)) await share(trip, fixAt(journey, now));
+    if (isOver(journey, now)) await (isDriving ? end(trip) : dropMissed(trip));
   };
 };
