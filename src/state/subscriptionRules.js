@@ -21,8 +21,10 @@ export const takesReceipt = (subscription) =>
 
 /** A list that was saved days ago can still call a subscription active after its end. */
 export const statusOn = (subscription, today) => {
-  if (!isActive(subscription) || !hasEnded(subscription, today)) return subscription.status;
-  return isInReview(subscription) ? 'pending_review' : 'expired';
+  if (subscription.status === 'cancelled') return 'cancelled';
+  if (isActive(subscription) && !hasEnded(subscription, today)) return 'active';
+  if (isInReview(subscription)) return 'pending_review';
+  return isActive(subscription) ? 'expired' : subscription.status;
 };
 
 /** What the rider has to do or wait for, or null. */

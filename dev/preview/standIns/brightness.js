@@ -1,1 +1,2 @@
-export default {};
+// A page can't change the screen's brightness.
+export default { raise: () => {}, restore: () => {} };

@@ -2,6 +2,7 @@ import { atom, useAtomValue } from 'jotai';
 
 import { deviceAtom } from '../device';
 import { savedForAccount } from '../saved';
+import { showErrorAtom } from '../toast';
 
 /**
  * Receipts not sent yet, by subscription: `{ id, amount, reference, photo }`. `photo` is a file's
@@ -11,16 +12,24 @@ export const draftsAtom = savedForAccount('receiptDrafts', {});
 
 export const useDraft = (subscriptionId) => useAtomValue(draftsAtom)[subscriptionId];
 
-export const changeDraftAtom = atom(null, async (get, set, subscriptionId, change) => {
-  const { photos, system } = get(deviceAtom);
-  const before = get(draftsAtom)[subscriptionId] ?? { id: system.newId() };
-  const after = { ...before, ...change };
-  await set(draftsAtom, (drafts) => ({ ...drafts, [subscriptionId]: after }));
-  if (before.photo && before.photo !== after.photo) photos.remove(before.photo);
+// The photo goes last, so that a stored draft never names a file that is gone.
+const storeDraftsAtom = atom(null, async (get, set, drafts, unusedPhoto) => {
+  try {
+    await set(draftsAtom, drafts);
+    if (unusedPhoto) get(deviceAtom).photos.remove(unusedPhoto);
+  } catch (error) {
+    set(showErrorAtom, error);
+  }
 });
 
-export const removeDraftAtom = atom(null, async (get, set, subscriptionId) => {
+export const changeDraftAtom = atom(null, (get, set, subscriptionId, change) => {
+  const drafts = get(draftsAtom);
+  const draft = drafts[subscriptionId] ?? { id: get(deviceAtom).system.newId() };
+  const changed = { ...drafts, [subscriptionId]: { ...draft, ...change } };
+  return set(storeDraftsAtom, changed, change.photo ? draft.photo : null);
+});
+
+export const removeDraftAtom = atom(null, (get, set, subscriptionId) => {
   const { [subscriptionId]: removed, ...others } = get(draftsAtom);
-  await set(draftsAtom, others);
-  if (removed?.photo) get(deviceAtom).photos.remove(removed.photo);
+  return set(storeDraftsAtom, others, removed?.photo);
 });

@@ -1,5 +1,44 @@
-import Screen from '../../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-const Subscribe = () => <Screen title="Subscribe" />;
+import PlanField from './components/PlanField';
+import StopFields from './components/StopFields';
+import { useSubscribe } from './useSubscribe';
+import { subscriptionSchema } from '../../../../domain/schemas/subscriptions';
+import Loaded from '../../../components/Loaded';
+import Screen from '../../../components/Screen';
+import LeaveGuard from '../../../components/form/LeaveGuard';
+import Submit from '../../../components/form/Submit';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useLine, usePlans, useStops } from '../../../state/lines';
+import LineHeading from '../components/LineHeading';
+
+const Subscribe = ({ route }) => {
+  const { t } = useTranslation();
+  const { lineId } = route.params;
+  const queries = [useLine(lineId), useStops(lineId), usePlans(lineId)];
+  const subscribe = useSubscribe();
+  const form = useSchemaForm({
+    schema: subscriptionSchema,
+    defaultValues: { lineId, planId: '', pickupStopId: '', dropStopId: '' },
+    onSubmit: subscribe,
+  });
+
+  return (
+    <Screen
+      title={t('rider.subscribe')}
+      footer={<Submit form={form} label={t('rider.continueToPayment')} />}>
+      <Loaded queries={queries}>
+        {(line, stops, plans) => (
+          <>
+            <LineHeading line={line} />
+            <PlanField form={form} plans={plans} />
+            <StopFields form={form} stops={stops} />
+          </>
+        )}
+      </Loaded>
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+};
 
 export default Subscribe;

@@ -1,5 +1,37 @@
-import Screen from '../../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-const Subscriptions = () => <Screen title="Subscriptions" />;
+import SubscriptionPanel from './components/SubscriptionPanel';
+import Button from '../../../components/Button';
+import Loaded from '../../../components/Loaded';
+import Screen from '../../../components/Screen';
+import StateMessage from '../../../components/StateMessage';
+import { isCurrent } from '../../../state/subscriptionRules';
+import { useSubscriptions } from '../../../state/subscriptions';
+
+const Subscriptions = ({ navigation }) => {
+  const { t } = useTranslation();
+  const subscriptionsQuery = useSubscriptions();
+
+  return (
+    <Screen title={t('rider.subscriptions')} pullsToRefresh>
+      <Loaded queries={[subscriptionsQuery]}>
+        {(subscriptions) =>
+          subscriptions.map((subscription) => (
+            <SubscriptionPanel
+              key={subscription.id}
+              subscription={subscription}
+              isCurrent={isCurrent(subscription, subscriptions)}
+            />
+          ))
+        }
+      </Loaded>
+      {subscriptionsQuery.data?.length === 0 && (
+        <StateMessage icon="receipt-text-outline" title={t('rider.noSubscription')}>
+          <Button label={t('rider.browseLines')} onPress={() => navigation.navigate('Lines')} />
+        </StateMessage>
+      )}
+    </Screen>
+  );
+};
 
 export default Subscriptions;
