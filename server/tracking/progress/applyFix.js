@@ -10,8 +10,14 @@ export const NO_PROGRESS = Object.freeze({
   heading: null,
   reachedCount: 0,
   atStop: false,
-  lastAtStopAt: null,
+  firstFixAt: null,
+  // When reachedCount last grew.
+  reachedAt: null,
+  // When the bus was last seen at a stop, and that stop's place in the timetable.
+  lastCall: null,
+  // How near the bus has come to each stop since reachedCount last grew.
   closestM: [],
+  // The latest of the fixes set aside as too far away.
   doubt: null,
 });
 
@@ -38,7 +44,8 @@ const moveBus = (progress, fix, route) => {
 /** A trip's progress after one more fix. The fix was accepted if `position.at` changed. */
 export const applyFix = (progress, fix, route) => {
   if (!isUsable(fix, progress)) return progress;
-  if (!progress.position || couldDrive(progress.position, fix)) return moveBus(progress, fix, route);
+  if (!progress.position || couldDrive(progress.position, fix))
+    return moveBus(progress, fix, route);
 
   const doubt = addDoubt(progress.doubt, positionOf(fix));
   if (!isConvincing(doubt)) return { ...progress, doubt };

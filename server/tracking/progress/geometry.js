@@ -37,3 +37,9 @@ export const placePartWay = (start, end, share) => ({
 
 export const metresFromStretch = (start, end, place) =>
   metresBetween(placePartWay(start, end, shareAlong(start, end, place)), place);
+
+/** Whether a place is nearer to each end than the ends are to each other, which allows for bends. */
+export const liesBetween = (start, end, place) => {
+  const length = metresBetween(start, end);
+  return metresBetween(start, place) < length && metresBetween(end, place) < length;
+};

@@ -1,8 +1,9 @@
 import { metresBetween } from './geometry.js';
+import { SECOND } from '../../../domain/time.js';
 
 const WORST_ACCURACY_M = 200;
 const TOP_SPEED_M_PER_S = 45;
-const GPS_SCATTER_M = 100;
+const GPS_SCATTER_M = 250;
 const FIXES_TO_BELIEVE_A_JUMP = 3;
 
 // A receiver with no lock reports latitude 0, longitude 0.
@@ -13,8 +14,10 @@ const isNewer = (fix, earlier) => !earlier || fix.at > earlier.at;
 export const isUsable = (fix, { position }) =>
   isNewer(fix, position) && !isBlank(fix) && (fix.accuracy ?? 0) <= WORST_ACCURACY_M;
 
-export const couldDrive = (from, to) =>
-  metresBetween(from, to) <= GPS_SCATTER_M + (TOP_SPEED_M_PER_S * (to.at - from.at)) / 1000;
+export const couldDrive = (from, to) => {
+  const seconds = (to.at - from.at) / SECOND;
+  return metresBetween(from, to) <= Math.max(TOP_SPEED_M_PER_S * seconds, GPS_SCATTER_M);
+};
 
 /** Counts the fixes in a row that agree with each other but not with the bus's position. */
 export const addDoubt = (doubt, position) => {

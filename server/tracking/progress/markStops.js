@@ -1,77 +1,51 @@
-import { metresBetween, metresFromStretch, partWay, shareAlong } from './geometry.js';
+import { metresBetween, metresFromStretch } from './geometry.js';
+import { arrivesInTurn, passesWide, skipsTo } from './stopRules.js';
 
-const STOP_RADIUS_M = 50;
+// Wider than the radius that marks a stop, so that GPS scatter does not move a standing bus on.
 const STANDING_RADIUS_M = 75;
-const LEFT_BEHIND_M = 150;
-const LEFT_BEHIND_SHARE = 0.3;
-const QUICKEST_SHARE_OF_TIMETABLE = 0.4;
 
-const touches = ({ from, to, stops }, index) =>
-  metresFromStretch(from, to, stops[index]) <= STOP_RADIUS_M;
+const isAtStop = ({ to, stops }, reachedCount) =>
+  reachedCount > 0 && metresBetween(to, stops[reachedCount - 1]) <= STANDING_RADIUS_M;
 
-const hasDrawnAway = ({ to, stops, closestM }, index, metres) => {
-  const drawnAway = metresBetween(to, stops[index]) - closestM[index];
-  return drawnAway >= Math.max(metres, closestM[index] * LEFT_BEHIND_SHARE);
-};
+const closestOn = ({ from, to, stops }, earlierM = []) =>
+  stops.map((stop, index) =>
+    Math.min(Math.round(metresFromStretch(from, to, stop)), earlierM[index] ?? Infinity)
+  );
 
-const hadTimeFor = ({ to, stops, next, since }, offsetMin) => {
-  const timetabledMin = offsetMin - stops[Math.max(next - 1, 0)].scheduledOffsetMin;
-  return to.at - since >= timetabledMin * 60_000 * QUICKEST_SHARE_OF_TIMETABLE;
-};
-
-const arrivesInTurn = (step, index) => {
-  const { to, stops } = step;
-  if (!touches(step, index)) return false;
-  return index === 0 || metresBetween(to, stops[index]) < metresBetween(to, stops[index - 1]);
-};
-
-const arrivesOutOfTurn = (step, index) => {
-  const { from, to, stops, next } = step;
-  if (index === next || !touches(step, index)) return false;
-  const hadTime = hadTimeFor(step, stops[index].scheduledOffsetMin);
-  if (from === to) return hadTime && index < stops.length - 1;
-  const skipsOne = next > 0 && index === next + 1;
-  return (hadTime || skipsOne) && hasDrawnAway(step, index - 1, STOP_RADIUS_M);
-};
-
-const isBeyond = (step, index) => {
-  const { to, stops, next } = step;
-  const [stop, following] = [stops[index], stops[index + 1]];
-  if (!following || !hasDrawnAway(step, index, LEFT_BEHIND_M)) return false;
-  const share = shareAlong(stop, following, to);
-  const legM = metresBetween(stop, following);
-  const isBetween = metresBetween(to, stop) < legM && metresBetween(to, following) < legM;
-  const isOnward = index === next ? share > 0 : isBetween;
-  const offsetMin = partWay(stop.scheduledOffsetMin, following.scheduledOffsetMin, share);
-  return isOnward && hadTimeFor(step, offsetMin);
-};
-
-const countReached = (step) => {
-  const { stops, next } = step;
-  const isAstray = next === 0 || (next < stops.length && hasDrawnAway(step, next, STOP_RADIUS_M));
-  let count = next;
-  for (let index = next; index < stops.length; index += 1) {
-    const inTurn = index === count && arrivesInTurn(step, index);
-    const rejoins = isAstray && count === next && (arrivesOutOfTurn(step, index) || isBeyond(step, index));
-    if (inTurn || rejoins) count = index + 1;
-  }
-  return count;
+const countReached = (move) => {
+  const { stops, next } = move;
+  if (next >= stops.length) return next;
+  if (arrivesInTurn(move, next)) return countReached({ ...move, next: next + 1 });
+  if (isAtStop(move, next)) return next;
+  if (passesWide(move, next)) return countReached({ ...move, next: next + 1 });
+  const skippedTo = stops.findIndex((stop, index) => index > next && skipsTo(move, index));
+  return skippedTo === -1 ? next : countReached({ ...move, next: skippedTo + 1 });
 };
 
 /** What the bus's move from one position to the next means for its stops. */
 export const markStops = (progress, { from, to }, { stops, departsAt }) => {
-  const next = progress.reachedCount;
-  const closestM = stops.map((stop, index) =>
-    Math.min(progress.closestM[index] ?? Infinity, Math.round(metresFromStretch(from, to, stop)))
-  );
-  const since = progress.lastAtStopAt ?? departsAt;
-  const reachedCount = countReached({ from, to, stops, next, closestM, since });
-  const atStop = reachedCount > 0 && metresBetween(to, stops[reachedCount - 1]) <= STANDING_RADIUS_M;
-  const hasAdvanced = reachedCount > next;
+  const firstFixAt = progress.firstFixAt ?? to.at;
+  const move = {
+    from,
+    to,
+    stops,
+    next: progress.reachedCount,
+    closestM: closestOn({ from, to, stops }, progress.closestM),
+    lastCall: progress.lastCall ?? { at: departsAt, offsetMin: 0 },
+    // Sharing began after the departure, so the bus may be anywhere on the line.
+    isJoining: !progress.lastCall && firstFixAt > departsAt,
+  };
+  const reachedCount = countReached(move);
+  const hasAdvanced = reachedCount > progress.reachedCount;
+  const atStop = isAtStop(move, reachedCount);
   return {
     reachedCount,
     atStop,
-    lastAtStopAt: atStop || hasAdvanced ? to.at : progress.lastAtStopAt,
-    closestM: hasAdvanced ? [] : closestM,
+    firstFixAt,
+    reachedAt: hasAdvanced ? to.at : progress.reachedAt,
+    lastCall: atStop
+      ? { at: to.at, offsetMin: stops[reachedCount - 1].scheduledOffsetMin }
+      : progress.lastCall,
+    closestM: hasAdvanced ? [] : move.closestM,
   };
 };
