@@ -1,3 +1,4 @@
+import { blockedPermissions } from './config/blockedPermissions.js';
 import { locales } from './config/locales.js';
 import { readSettings } from './config/readSettings.js';
 
@@ -61,13 +62,7 @@ export default function appConfig() {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: TEAL,
       },
-      blockedPermissions: [
-        'android.permission.ACCESS_WIFI_STATE',
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_SETTINGS',
-        'com.google.android.c2dm.permission.RECEIVE',
-      ],
+      blockedPermissions,
     },
     ios: {
       bundleIdentifier: APP_ID,

@@ -9,7 +9,7 @@ const idFrom = (content) =>
 /** Creates a trace's line once: its ids follow from its content, and the API ignores a repeat. */
 export const ensureLine = async (admin, tracedLine) => {
   const line = await admin.call('POST /admin/lines', {
-    id: idFrom(tracedLine),
+    id: idFrom([admin.orgId, tracedLine]),
     name: tracedLine.name,
     direction: 'to_site',
     governorateId: admin.governorateId,

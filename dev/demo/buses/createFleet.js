@@ -11,7 +11,8 @@ export const createFleet = async (organization, apiUrl) => {
 
   const linesInService = async () => {
     const { items } = await dispatcher.call('GET /lines');
-    return organization.lines.filter((line) => items.some(({ id }) => id === line.id));
+    const drivable = items.filter(({ stopCount }) => stopCount > 1);
+    return organization.lines.filter((line) => drivable.some(({ id }) => id === line.id));
   };
 
   const schedule = async (lines, now) => {

@@ -25,7 +25,9 @@ export const halfHourOf = (now) => Math.floor(now / HALF_HOUR);
 export const scheduleHalfHours = async (dispatcher, line, now) => {
   for (const step of [-1, 0, 1, 2]) {
     const departsAt = (halfHourOf(now) + step) * HALF_HOUR;
-    if (isOver(planJourney(line.route, departsAt), now)) continue;
-    await dispatcher.call(`POST /admin/lines/${line.id}/trips`, departureAt(departsAt));
+    const departure = departureAt(departsAt);
+    const wasYesterday = departure.date < departureAt(now).date;
+    if (wasYesterday || isOver(planJourney(line.route, departsAt), now)) continue;
+    await dispatcher.call(`POST /admin/lines/${line.id}/trips`, departure);
   }
 };

@@ -19,10 +19,9 @@ export const drawReceipt = ({ payee, payerPhone, amount, reference, paidAt }) =>
   const picture = `<svg width="800" height="1100" font-family="monospace" font-size="26">
     <radialGradient id="desk"><stop stop-color="#9A7B5A"/><stop offset="1" stop-color="#5E4630"/></radialGradient>
     <linearGradient id="paper" y2="1"><stop stop-color="#FFFEFA"/><stop offset="1" stop-color="#E6E2D6"/></linearGradient>
-    <filter id="blur"><feGaussianBlur stdDeviation="10"/></filter>
     <rect width="800" height="1100" fill="url(#desk)"/>
     <g transform="rotate(${tilt} 400 550)" fill="#2B2B30">
-      <rect x="98" y="84" width="620" height="950" opacity="0.6" filter="url(#blur)"/>
+      <rect x="94" y="77" width="620" height="950" opacity="0.35"/>
       <rect x="90" y="70" width="620" height="950" fill="url(#paper)"/>
       <path d="M130 265h540M130 605h540M130 725h540" stroke="#2B2B30" stroke-width="2" stroke-dasharray="9 6"/>
       ${rows.map(row).join('')}

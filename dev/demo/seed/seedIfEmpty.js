@@ -11,7 +11,7 @@ const setMark = (pool, mark) => pool.query(`COMMENT ON TABLE organizations IS '$
 const isDemoName = ({ name }) => DEMO_ORGANIZATIONS.some((demo) => demo.name === name);
 
 /** 'empty', 'unfinished demo', 'demo', or 'real' as soon as it holds anything else. */
-export const readContents = async (pool) => {
+const readContents = async (pool) => {
   const organizations = await queryAll(pool, 'SELECT name FROM organizations');
   if (organizations.length === 0) return 'empty';
   if (!organizations.every(isDemoName)) return 'real';
