@@ -1,6 +1,7 @@
 import { SECOND } from '../../domain/time';
 
-const RETRY_AFTER = 2 * SECOND;
+const FIRST_WAIT = 2 * SECOND;
+const LONGEST_WAIT = 30 * SECOND;
 
 /**
  * Socket.IO reconnects by itself after a lost signal, but gives up when the server refuses or
@@ -9,6 +10,7 @@ const RETRY_AFTER = 2 * SECOND;
 export const keepSocketOpen = (server, getToken) => {
   const socket = server.createSocket();
   let isClosed = false;
+  let wait = FIRST_WAIT;
   let retryTimer;
 
   const connect = async (refusedToken) => {
@@ -23,9 +25,13 @@ export const keepSocketOpen = (server, getToken) => {
   const connectLater = (refusedToken) => {
     if (isClosed || socket.active) return;
     // Phones that were cut off together come back spread out.
-    retryTimer = setTimeout(() => connect(refusedToken), Math.random() * RETRY_AFTER);
+    retryTimer = setTimeout(() => connect(refusedToken), Math.random() * wait);
+    wait = Math.min(2 * wait, LONGEST_WAIT);
   };
 
+  socket.on('connect', () => {
+    wait = FIRST_WAIT;
+  });
   socket.on('connect_error', (error) => {
     connectLater(error.data?.code === 'signed_out' ? socket.auth.token : undefined);
   });

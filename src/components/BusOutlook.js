@@ -10,8 +10,9 @@ const SOURCE_ICONS = { live: 'access-point', saved: 'history', offline: 'cloud-o
 const LARGEST_HEADLINE_SCALE = 1.4;
 
 /** When the bus comes to one stop and how fresh that is, for an amber ground. */
-const BusOutlook = ({ outlook, isOwnStop }) => {
-  const { figure, title, tag, details, freshness } = describeOutlook(outlook, { isOwnStop });
+const BusOutlook = ({ outlook, isOwnStop, dropOff }) => {
+  const words = describeOutlook(outlook, { isOwnStop, dropOff });
+  const { figure, title, tag, details, freshness } = words;
 
   return (
     <View accessible>

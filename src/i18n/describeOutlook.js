@@ -1,7 +1,7 @@
 import i18n from '.';
 import { formatDay } from './format';
 import { dateAt, DAY, daysBetween, HOUR, MINUTE, SECOND, timeAt } from '../../domain/time';
-import { hasPosition, isTracked, leavesAt } from '../state/tracking/arrival';
+import { arrivalOf, hasPosition, isTracked, leavesAt } from '../state/tracking/arrival';
 
 const ON_TIME_MINUTES = 1;
 const JUST_NOW = 3 * SECOND;
@@ -28,6 +28,13 @@ export const describeMoment = (at, utcOffsetMinutes, now) => {
 const describeNext = ({ next, now }) => {
   if (!next) return t('tracking.nothingPlanned');
   return t('tracking.nextBus', { when: describeMoment(next.at, next.trip.utcOffsetMinutes, now) });
+};
+
+// Once the bus is past, the rider may well be on it.
+const describeDropOff = ({ lead, dropOff, now }) => {
+  const arrival = dropOff && arrivalOf(lead.trip, dropOff.id, now);
+  if (arrival?.state !== 'live') return null;
+  return t('tracking.reachesDropOff', { stop: dropOff.name, time: arrival.time });
 };
 
 const latenessTag = ({ minutesLate }) => {
@@ -82,7 +89,7 @@ const WORDS = {
   }),
   passed: (outlook) => ({
     title: t('tracking.passed', { context: outlook.context }),
-    details: [describeNext(outlook)],
+    details: [describeDropOff(outlook), describeNext(outlook)],
   }),
   ended: (outlook) => ({
     title: t('tracking.ended', { time: outlook.lead.trip.departAt }),
@@ -111,8 +118,9 @@ const describeFreshness = (outlook) => {
 };
 
 /** An outlook in words: a `figure` or a `title`, its `details`, and any `tag` and `freshness`. */
-export const describeOutlook = (outlook, { isOwnStop }) => {
-  const words = WORDS[outlook.state]({ ...outlook, context: isOwnStop ? 'own' : undefined });
+export const describeOutlook = (outlook, { isOwnStop, dropOff }) => {
+  const context = isOwnStop ? 'own' : undefined;
+  const words = WORDS[outlook.state]({ ...outlook, context, dropOff });
   const details = words.details.filter(Boolean);
   return { ...words, details, freshness: describeFreshness(outlook) };
 };

@@ -6,20 +6,27 @@ import { useIsOffline } from '../connection';
 import { useLiveLine } from '../live';
 
 const CURRENT_FOR = 3 * SHARING_INTERVAL;
-const NOTHING_KNOWN = { trips: [], coming: [], lead: null, next: null, isCurrent: false };
+const NOTHING_KNOWN = { trips: [], coming: [], lead: null, next: null };
+
+const whyUnknown = ({ isOffline, hasFailed }) => {
+  if (isOffline) return 'offline';
+  return hasFailed ? 'failed' : 'loading';
+};
 
 /** A stop's outlook, worked out again each second, with how far it can be trusted. */
 export const useOutlook = (lineId, stopId) => {
-  const { data: line, isPushed, errorUpdateCount } = useLiveLine(lineId);
+  const { data: line, isPushed, isError, errorUpdateCount } = useLiveLine(lineId);
   const isOffline = useIsOffline();
   const now = useNow();
 
-  if (!line) {
-    const stateOnline = errorUpdateCount > 0 ? 'failed' : 'loading';
-    return { ...NOTHING_KNOWN, state: isOffline ? 'offline' : stateOnline, now, isOffline };
-  }
-
-  const heardAt = lastHeardAt(line);
+  // A query with no data forgets its error each time that it tries again.
+  const hasFailed = line ? isError : errorUpdateCount > 0;
+  const heardAt = line ? lastHeardAt(line) : 0;
   const isCurrent = !isOffline && (isPushed || now - heardAt <= CURRENT_FOR);
-  return { ...outlookFor({ line, stopId, now, isCurrent }), now, isOffline, isCurrent, heardAt };
+  const needsRetry = !isCurrent && (isOffline || hasFailed);
+
+  const outlook = line
+    ? outlookFor({ line, stopId, now, isCurrent })
+    : { ...NOTHING_KNOWN, state: whyUnknown({ isOffline, hasFailed }) };
+  return { ...outlook, now, heardAt, isOffline, isCurrent, needsRetry };
 };

@@ -1,5 +1,50 @@
-import Screen from '../../../components/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-const LinePicker = () => <Screen title="LinePicker" />;
+import LineChoice from './components/LineChoice';
+import { search } from '../../../../domain/search';
+import { SECOND } from '../../../../domain/time';
+import Loaded from '../../../components/Loaded';
+import LongList from '../../../components/LongList';
+import NoLinesToFollow from '../../../components/NoLinesToFollow';
+import Screen from '../../../components/Screen';
+import SearchBox from '../../../components/SearchBox';
+import StateMessage from '../../../components/StateMessage';
+import { useLinesToFollow } from '../../../state/tracking/useLinesToFollow';
+
+// Lines start and stop running while the list is open.
+const KEEP_FRESH = { refetchInterval: 30 * SECOND };
+
+const numberAndName = ({ number, name }) => `${number} ${name}`;
+
+const LinePicker = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { queries, lines, ownLineIds } = useLinesToFollow(KEEP_FRESH);
+  const [query, setQuery] = useState('');
+  const noMatches = <StateMessage icon="magnify" title={t('common.noMatches')} />;
+
+  return (
+    <Screen title={t('tracking.chooseLine')} scrolls={false}>
+      <Loaded queries={queries}>
+        {() => (
+          <LongList
+            items={search(lines, query, numberAndName)}
+            header={
+              <SearchBox label={t('tracking.searchLines')} value={query} onChangeText={setQuery} />
+            }
+            empty={lines.length > 0 ? noMatches : <NoLinesToFollow />}
+            renderRow={(line) => (
+              <LineChoice
+                line={line}
+                isOwn={ownLineIds.includes(line.id)}
+                onPress={() => navigation.popTo('TrackBus', { lineId: line.id })}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
 
 export default LinePicker;

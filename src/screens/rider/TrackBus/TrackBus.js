@@ -1,5 +1,7 @@
-import Screen from '../../../components/Screen';
+import FollowedLine from './components/FollowedLine';
+import LikeliestLine from './components/LikeliestLine';
 
-const TrackBus = () => <Screen title="TrackBus" />;
+const TrackBus = ({ route: { params } }) =>
+  params?.lineId ? <FollowedLine choice={params} /> : <LikeliestLine />;
 
 export default TrackBus;

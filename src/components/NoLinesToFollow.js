@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import StateMessage from './StateMessage';
+
+const NoLinesToFollow = () => {
+  const { t } = useTranslation();
+
+  return <StateMessage icon="bus" title={t('tracking.noLines')} body={t('tracking.noLinesHint')} />;
+};
+
+export default NoLinesToFollow;

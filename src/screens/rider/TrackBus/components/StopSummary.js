@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import ComingBuses from './ComingBuses';
+import RetryLive from './RetryLive';
+import BusOutlook from '../../../../components/BusOutlook';
+import FavouriteButton from '../../../../components/FavouriteButton';
+import IconButton from '../../../../components/IconButton';
+import { useFavouriteStops } from '../../../../state/favourites';
+import common from '../../../../styles/common';
+import { colors, radius, space } from '../../../../styles/theme';
+
+/** The sheet's amber head, over the stop's coming buses. With `onToggle` it opens the sheet. */
+const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
+  const { t } = useTranslation();
+  const favourites = useFavouriteStops();
+  const { stop, pickup, dropOff, chooseStop } = ride;
+
+  const toggleFavourite = () => {
+    // It may be on show only because it is a favourite.
+    chooseStop(stop.id);
+    favourites.toggle({ id: stop.id, lineId: stop.lineId });
+  };
+
+  return (
+    <>
+      <Pressable accessible={false} onPress={onToggle} style={styles.head}>
+        {onToggle && <View style={styles.handle} />}
+        <View style={styles.stop}>
+          <Text variant="titleMedium" role="heading" numberOfLines={2} style={common.fill}>
+            {stop.name}
+          </Text>
+          <FavouriteButton
+            name={stop.name}
+            color={colors.text}
+            isFavourite={favourites.has(stop.id)}
+            onPress={toggleFavourite}
+          />
+          {onToggle && (
+            <IconButton
+              icon={isOpen ? 'chevron-down' : 'chevron-up'}
+              label={isOpen ? t('tracking.hideRoute') : t('tracking.showRoute')}
+              onPress={onToggle}
+            />
+          )}
+        </View>
+        <BusOutlook outlook={outlook} isOwnStop={stop === pickup} dropOff={dropOff} />
+      </Pressable>
+      <ComingBuses arrivals={outlook.coming} />
+      {outlook.needsRetry && <RetryLive />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: { padding: space.l, paddingTop: space.s, backgroundColor: colors.amber },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
+  stop: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.m, marginBottom: -space.s },
+});
+
+export default StopSummary;
