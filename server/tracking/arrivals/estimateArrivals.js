@@ -1,9 +1,8 @@
 import { dueToLeaveAt, WAITING_RADIUS_M } from './departure.js';
-import { secondsLeftOnLeg } from './secondsLeftOnLeg.js';
+import { secondsLeftOnLeg, secondsToCross } from './secondsLeftOnLeg.js';
 import { SECOND } from '../../../domain/time.js';
 import { metresBetween, shareAlong } from '../progress/geometry.js';
 
-const TO_FIRST_STOP_M_PER_S = 15;
 // A missed bus costs more than a minute's wait, so learned times lean early.
 const LEAN_SECONDS = 6;
 const LEAN_SHARE_OF_WAIT = 0.06;
@@ -19,7 +18,7 @@ const hasSetOff = ({ stops }, { position, reachedCount }) => {
 const underWayAt = (route, progress) => {
   const { position, reachedCount } = progress;
   if (reachedCount === 0) {
-    const seconds = metresBetween(position, route.stops[0]) / TO_FIRST_STOP_M_PER_S;
+    const seconds = secondsToCross(metresBetween(position, route.stops[0]));
     return Math.max(position.at + seconds * SECOND, dueToLeaveAt(route));
   }
   return hasSetOff(route, progress) ? position.at : Math.max(position.at, dueToLeaveAt(route));

@@ -50,6 +50,12 @@ describe('a line with history', () => {
     expect(times[2]).toBe('07:18');
   });
 
+  test('gives a bus on a detour time to get back to the road', () => {
+    const fixes = drive({ '07:00': A, '07:10': east(B, 3000) });
+
+    expect(forecast(fixes, { history: pastTrips(3, SLOW) })[1]).toBe('07:13');
+  });
+
   test('prefers trips at the same time of day to more recent ones', () => {
     const evenings = pastTrips(20, { '07:00': A, '07:15': D }, { ago: 10 * HOUR });
 
