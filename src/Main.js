@@ -1,32 +1,43 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { Portal } from 'react-native-paper';
 
+import NavigationRoot from './NavigationRoot';
 import ScreenStack from './ScreenStack';
 import SignedInWork from './SignedInWork';
 import Toast from './components/Toast';
-import AccountCache from './state/AccountCache';
+import SignInStack from './screens/auth/SignInStack';
+import FingerprintOffer from './screens/auth/components/FingerprintOffer';
+import UnderLock from './screens/auth/components/UnderLock';
 import { useConnectionWatch } from './state/connection';
-import { userIdAtom } from './state/user';
-import { navigationTheme } from './styles/theme';
+import { hasSessionAtom } from './state/session';
+import { useSensorWatch } from './state/signIn/sensor';
+import { isLockedAtom, userIdAtom } from './state/user';
 
 const Main = () => {
   const userId = useAtomValue(userIdAtom);
+  const hasSession = useAtomValue(hasSessionAtom);
+  const isLocked = useAtomValue(isLockedAtom);
   useConnectionWatch();
+  useSensorWatch();
 
   // The key gives each account its own cache and its own screens.
   return (
     <>
       <StatusBar style="dark" />
-      <AccountCache key={userId} userId={userId}>
-        <NavigationContainer theme={navigationTheme}>
-          <Portal.Host>
+      {hasSession && (
+        <UnderLock key={userId} isLocked={isLocked}>
+          <NavigationRoot userId={userId}>
             <ScreenStack />
-            {userId && <SignedInWork />}
-          </Portal.Host>
-        </NavigationContainer>
-      </AccountCache>
+            <SignedInWork />
+            <FingerprintOffer />
+          </NavigationRoot>
+        </UnderLock>
+      )}
+      {(!hasSession || isLocked) && (
+        <NavigationRoot userId={null}>
+          <SignInStack />
+        </NavigationRoot>
+      )}
       <Toast />
     </>
   );

@@ -1,11 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import * as adminScreens from './screens/admin';
-import * as authScreens from './screens/auth';
 import * as riderScreens from './screens/rider';
 import * as settingsScreens from './screens/settings';
 import * as supervisorScreens from './screens/supervisor';
-import { useUser } from './state/user';
+import { needsGovernorate, useUser } from './state/user';
 
 const Stack = createNativeStackNavigator();
 
@@ -16,21 +15,15 @@ const { SupervisorHome } = supervisorScreens;
 
 // Each stack opens on its first screen.
 const STACKS = {
-  signedOut: { Welcome: authScreens.Welcome, ...authScreens },
   newRider: { GovernoratePicker: settingsScreens.GovernoratePicker },
   rider: { Home: riderScreens.Home, ...forRiders },
   supervisor: { SupervisorHome, ...forSupervisors },
   admin: { SupervisorHome, ...forSupervisors, ...adminScreens },
 };
 
-const stackNameFor = (user) => {
-  if (!user) return 'signedOut';
-  if (user.role === 'rider' && !user.governorateId) return 'newRider';
-  return user.role;
-};
-
 const ScreenStack = () => {
-  const stackName = stackNameFor(useUser());
+  const user = useUser();
+  const stackName = needsGovernorate(user) ? 'newRider' : user.role;
 
   // A new navigationKey closes every open screen, so a change of role starts at the new home.
   return (

@@ -1,14 +1,20 @@
 import { useAccountSync } from './state/account';
 import { useAlertDelivery } from './state/alerts';
+import { useDraftUpkeep } from './state/drafts/useDraftUpkeep';
 import { useScanSync } from './state/scans';
 import { useSharingUpkeep } from './state/sharing';
+import { useLockAfterAbsence } from './state/signIn/lock';
+import { useSignOutOnRefusal } from './state/signIn/signOut';
 import { useSocketConnection } from './state/socket';
 
 /** What goes on behind every screen while someone is signed in. */
 const SignedInWork = () => {
+  useSignOutOnRefusal();
+  useLockAfterAbsence();
   useAccountSync();
   useSocketConnection();
   useAlertDelivery();
+  useDraftUpkeep();
   useScanSync();
   useSharingUpkeep();
   return null;

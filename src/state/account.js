@@ -4,10 +4,20 @@ import { atom, useSetAtom } from 'jotai';
 import { callApiAtom } from './api';
 import { languageAtom } from './language';
 import { keepUserAtom } from './session';
+import { addDaysTo, dateAt } from '../../domain/time';
+
+const DAYS_TO_ERASE = 30;
 
 export const changeAccountAtom = atom(null, async (get, set, change) => {
   await set(keepUserAtom, await set(callApiAtom, 'PATCH /account', change));
 });
+
+export const requestDeletionAtom = atom(null, async (get, set) => {
+  await set(keepUserAtom, await set(callApiAtom, 'POST /account/deletion-request'));
+});
+
+export const deletionDateOf = ({ deletionRequestedAt, organization }) =>
+  addDaysTo(dateAt(deletionRequestedAt, organization.utcOffsetMinutes), DAYS_TO_ERASE);
 
 // The server writes alerts in the account's language, so it has to learn the phone's.
 const syncAccountAtom = atom(null, async (get, set) => {

@@ -3,14 +3,14 @@ import { atom, useSetAtom } from 'jotai';
 import { useCallback } from 'react';
 
 import { requestAtom } from './connection';
-import { usableTokenAtom } from './session';
+import { hasSessionAtom, usableTokenAtom } from './session';
 import { userIdAtom } from './user';
 import ApiError from '../api/ApiError';
 
 /** Calls the API as whoever is signed in: `set(callApiAtom, 'POST /notices', body)`. */
 export const callApiAtom = atom(null, async (get, set, route, body, options) => {
+  if (!get(hasSessionAtom)) return set(requestAtom, route, { ...options, body });
   const userId = get(userIdAtom);
-  if (!userId) return set(requestAtom, route, { ...options, body });
 
   // One account's call must not be sent with the next one's token, nor land in its data.
   const checkSameAccount = () => {

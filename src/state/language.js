@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 
 import { deviceAtom } from './device';
 import { savedForPhone } from './saved';
-import { toastAtom } from './toast';
+import { showErrorAtom, toastAtom } from './toast';
 import i18n from '../i18n';
 
 const chosenLanguageAtom = savedForPhone('language', null);
@@ -30,11 +30,12 @@ export const applyLanguageAtom = atom(null, async (get, set) => {
   const language = get(languageAtom);
   await i18n.changeLanguage(language);
   const facesWrongWay = get(deviceAtom).system.isRightToLeft !== (language === 'ar');
+  const showError = (error) => set(showErrorAtom, error);
 
   if (get(hasJustReloadedAtom)) {
-    await set(hasJustReloadedAtom, false);
+    await set(hasJustReloadedAtom, false).catch(showError);
     if (facesWrongWay) set(toastAtom, i18n.t('common.restartForLanguage'));
   } else if (facesWrongWay) {
-    await reloadInDirection(get, set);
+    await reloadInDirection(get, set).catch(showError);
   }
 });

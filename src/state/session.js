@@ -2,56 +2,78 @@ import { atom } from 'jotai';
 
 import { requestAtom } from './connection';
 import { deviceAtom } from './device';
-import { savedForPhone } from './saved';
-import { userAtom } from './user';
+import { fingerprintIdAtom, rememberAtom } from './signIn/remembered';
+import { writeStoredSession } from './signIn/storedSession';
+import { showErrorAtom } from './toast';
+import { isLockedAtom, userAtom, userIdAtom } from './user';
+import ApiError from '../api/ApiError';
 
-const REFRESH_TOKEN_KEY = 'refreshToken';
+/** `{ accessToken, refreshToken }`, or `{ fingerprintCredential }` until the server is reached. */
+export const tokensAtom = atom(null);
 
-const savedUserAtom = savedForPhone('user', null);
+export const hasSessionAtom = atom((get) => get(tokensAtom) !== null);
+
+/** True once the server has refused to renew the session. `useSignOutOnRefusal` acts on it. */
+export const isRefusedAtom = atom(false);
+
 const renewalAtom = atom(null);
 
-export const accessTokenAtom = atom(null);
+export const replaceTokensAtom = atom(null, (get, set, tokens) => {
+  set(tokensAtom, tokens);
+  set(renewalAtom, null);
+  set(isRefusedAtom, false);
+});
 
+// The session lives in memory, so a phone that can't store it says so and carries on.
+export const storeSessionAtom = atom(null, (get, set) =>
+  writeStoredSession(get(deviceAtom), {
+    userId: get(userIdAtom),
+    refreshToken: get(fingerprintIdAtom) ? undefined : get(tokensAtom).refreshToken,
+  }).catch((error) => set(showErrorAtom, error))
+);
+
+// If the phone can't store this copy, the older one serves until the server is reached.
 export const keepUserAtom = atom(null, (get, set, user) => {
   set(userAtom, user);
-  return set(savedUserAtom, user);
+  return set(rememberAtom, { user }).catch(() => {});
 });
 
-export const openSessionAtom = atom(null, async (get, set, { accessToken, refreshToken, user }) => {
-  await get(deviceAtom).secureStore.set(REFRESH_TOKEN_KEY, refreshToken);
-  set(accessTokenAtom, accessToken);
-  await set(keepUserAtom, user);
-});
-
-export const closeSessionAtom = atom(null, async (get, set) => {
-  set(accessTokenAtom, null);
-  await get(deviceAtom).secureStore.remove(REFRESH_TOKEN_KEY);
-  await set(keepUserAtom, null);
-});
-
-export const restoreSessionAtom = atom(null, async (get, set) => {
-  const refreshToken = await get(deviceAtom).secureStore.get(REFRESH_TOKEN_KEY);
-  if (refreshToken) set(userAtom, get(savedUserAtom));
+export const openSessionAtom = atom(null, async (get, set, { user, ...tokens }) => {
+  set(replaceTokensAtom, tokens);
+  set(userAtom, user);
+  set(isLockedAtom, false);
+  await Promise.all([
+    set(rememberAtom, { user, isSignedIn: true }).catch((error) => set(showErrorAtom, error)),
+    set(storeSessionAtom),
+  ]);
 });
 
 const renew = async (get, set) => {
-  const refreshToken = await get(deviceAtom).secureStore.get(REFRESH_TOKEN_KEY);
-  try {
-    const session = await set(requestAtom, 'POST /auth/refresh', { body: { refreshToken } });
-    await set(openSessionAtom, session);
-    return session.accessToken;
-  } catch (error) {
-    if (error.status === 401) await set(closeSessionAtom);
+  const tokens = get(tokensAtom);
+  const { refreshToken, fingerprintCredential } = tokens;
+  // A reply that comes after sign-out must neither reopen its session nor touch the next one.
+  const isSameSession = () => get(tokensAtom) === tokens;
+
+  const { user, ...renewed } = await set(requestAtom, 'POST /auth/refresh', {
+    body: { refreshToken, fingerprintCredential },
+  }).catch((error) => {
+    if (!isSameSession()) throw error;
+    if (error.status === 401) set(isRefusedAtom, true);
+    else set(renewalAtom, null);
     throw error;
-  } finally {
-    set(renewalAtom, null);
-  }
+  });
+  if (!isSameSession()) throw new ApiError({ code: 'signed_out' });
+
+  set(replaceTokensAtom, renewed);
+  await Promise.all([set(storeSessionAtom), set(keepUserAtom, user)]);
+  return renewed.accessToken;
 };
 
 /** An access token other than `refusedToken`. Callers that need a new one share one refresh. */
 export const usableTokenAtom = atom(null, async (get, set, refusedToken) => {
-  const token = get(accessTokenAtom);
-  if (token && token !== refusedToken) return token;
+  if (!get(hasSessionAtom)) throw new ApiError({ code: 'signed_out' });
+  const { accessToken } = get(tokensAtom);
+  if (accessToken && accessToken !== refusedToken) return accessToken;
   if (!get(renewalAtom)) set(renewalAtom, { token: renew(get, set) });
   return get(renewalAtom).token;
 });

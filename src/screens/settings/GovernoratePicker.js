@@ -2,6 +2,7 @@ import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import SignOutButton from './components/SignOutButton';
 import { search } from '../../../domain/search';
 import ActionButton from '../../components/ActionButton';
 import Loaded from '../../components/Loaded';
@@ -12,15 +13,16 @@ import SearchBox from '../../components/SearchBox';
 import StateMessage from '../../components/StateMessage';
 import { changeAccountAtom } from '../../state/account';
 import { useGovernorates } from '../../state/governorates';
-import { useUser } from '../../state/user';
+import { needsGovernorate, useUser } from '../../state/user';
 
 const bothNames = ({ nameAr, nameEn }) => `${nameAr} ${nameEn}`;
 
 const GovernoratePicker = ({ navigation }) => {
   const { t } = useTranslation();
+  const user = useUser();
   const governoratesQuery = useGovernorates();
   const changeAccount = useSetAtom(changeAccountAtom);
-  const [governorateId, setGovernorateId] = useState(useUser().governorateId);
+  const [governorateId, setGovernorateId] = useState(user.governorateId);
   const [query, setQuery] = useState('');
 
   const save = async () => {
@@ -32,7 +34,12 @@ const GovernoratePicker = ({ navigation }) => {
     <Screen
       title={t('settings.chooseGovernorate')}
       scrolls={false}
-      footer={<ActionButton label={t('common.save')} disabled={!governorateId} onPress={save} />}>
+      footer={
+        <>
+          <ActionButton label={t('common.save')} disabled={!governorateId} onPress={save} />
+          {needsGovernorate(user) && <SignOutButton kind="text" />}
+        </>
+      }>
       <Loaded queries={[governoratesQuery]}>
         {(governorates) => (
           <LongList

@@ -1,0 +1,49 @@
+import { useAtomValue } from 'jotai';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Entrance from './components/Entrance';
+import FingerprintButton from './components/FingerprintButton';
+import Button from '../../components/Button';
+import StateMessage from '../../components/StateMessage';
+import { appStateAtom } from '../../state/foreground';
+import { useFingerprintSignIn } from '../../state/signIn/fingerprintSignIn';
+import { useUser } from '../../state/user';
+
+const Lock = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { name } = useUser();
+  const isActive = useAtomValue(appStateAtom) === 'active';
+  const fingerprint = useFingerprintSignIn();
+  const prompt = useEffectEvent(fingerprint.signIn);
+  const hasPrompted = useRef(false);
+
+  // Once only, and not when the system starts the app in the background for a task.
+  useEffect(() => {
+    if (!isActive || hasPrompted.current) return;
+    hasPrompted.current = true;
+    prompt();
+  }, [isActive]);
+
+  return (
+    <Entrance
+      footer={
+        <>
+          <FingerprintButton {...fingerprint} />
+          <Button
+            kind="secondary"
+            label={t('auth.usePassword')}
+            onPress={() => navigation.navigate('Welcome')}
+          />
+        </>
+      }>
+      <StateMessage
+        icon="lock-outline"
+        title={t('auth.greeting', { name })}
+        body={t('auth.locked')}
+      />
+    </Entrance>
+  );
+};
+
+export default Lock;

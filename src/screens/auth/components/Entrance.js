@@ -1,0 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import Masthead from './Masthead';
+import OfflineLabel from '../../../components/OfflineLabel';
+import { colors, radius, space } from '../../../styles/theme';
+
+/** The page that Welcome and Lock share: the masthead, a sheet, and a footer above the keyboard. */
+const Entrance = ({ footer, children }) => {
+  const isFocused = useIsFocused();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {isFocused && <StatusBar style="light" />}
+      <SafeAreaView edges={['top']} style={styles.top}>
+        <ScrollView
+          bounces={false}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled">
+          <Masthead />
+          <View style={styles.sheet}>
+            <OfflineLabel />
+            {children}
+          </View>
+        </ScrollView>
+      </SafeAreaView>
+      <SafeAreaView edges={['bottom']} style={styles.footer}>
+        {footer}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.surface },
+  top: { flex: 1, backgroundColor: colors.teal },
+  content: { flexGrow: 1 },
+  sheet: {
+    gap: space.m,
+    paddingTop: space.xl,
+    paddingHorizontal: space.xl,
+    borderTopStartRadius: radius.round,
+    borderTopEndRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
+  footer: {
+    gap: space.s,
+    paddingHorizontal: space.xl,
+    paddingTop: space.s,
+    paddingBottom: space.m,
+  },
+});
+
+export default Entrance;

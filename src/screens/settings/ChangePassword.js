@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { passwordChangeSchema } from '../../../domain/schemas/account';
+import Note from '../../components/Note';
+import Screen from '../../components/Screen';
+import LeaveGuard from '../../components/form/LeaveGuard';
+import PasswordField from '../../components/form/PasswordField';
+import Submit from '../../components/form/Submit';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { useWrite } from '../../state/api';
+import { useToast } from '../../state/toast';
+
+const ChangePassword = ({ navigation }) => {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const write = useWrite();
+  const form = useSchemaForm({
+    schema: passwordChangeSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    onSubmit: async (passwords) => {
+      await write('POST /account/password', passwords);
+      toast(t('settings.passwordChanged'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('settings.changePassword')}
+      footer={<Submit form={form} label={t('auth.savePassword')} />}>
+      <LeaveGuard form={form} />
+      <PasswordField
+        form={form}
+        name="currentPassword"
+        label={t('settings.currentPassword')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        form={form}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint')}
+        isNew
+        onSubmitEditing={form.submit}
+      />
+      <Note text={t('settings.changePasswordNote')} />
+    </Screen>
+  );
+};
+
+export default ChangePassword;

@@ -1,0 +1,32 @@
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+
+import { deviceAtom, useDevice } from '../device';
+
+const ICONS = { fingerprint: 'fingerprint', face: 'face-recognition' };
+
+/** `{ kind, problem }`, as `biometrics.check` gives it. Strings take `kind` as their context. */
+export const sensorAtom = atom(null);
+
+export const checkSensorAtom = atom(null, async (get, set) => {
+  set(sensorAtom, await get(deviceAtom).biometrics.check());
+});
+
+export const useSensor = () => {
+  const sensor = useAtomValue(sensorAtom);
+  return { ...sensor, icon: ICONS[sensor.kind] };
+};
+
+/** Someone who leaves to enrol a finger finds the toggle ready when they come back. */
+export const useSensorWatch = () => {
+  const { system } = useDevice();
+  const checkSensor = useSetAtom(checkSensorAtom);
+
+  useEffect(
+    () =>
+      system.onAppState((appState) => {
+        if (appState === 'active') checkSensor();
+      }),
+    [system, checkSensor]
+  );
+};

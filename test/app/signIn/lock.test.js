@@ -1,0 +1,242 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
+
+import { home, waitForCacheToSave, worldWithFingerprint } from './support';
+import { unguardedValues } from './unguardedValues';
+import {
+  aFingerprintPhone,
+  aRunningStaffTrip,
+  aUser,
+  idNumber,
+  listOf,
+} from '../../../dev/fakeServer/records';
+import { MINUTE, SECOND } from '../../../domain/time';
+import {
+  leaveApp,
+  press,
+  restart,
+  returnToApp,
+  signInWithPassword,
+  type,
+} from '../support/actions';
+import { loseSignal, passTime } from '../support/fakeWorld';
+import { signOut } from '../support/signInActions';
+
+const stayAway = async (phone, milliseconds) => {
+  await leaveApp(phone);
+  jest.setSystemTime(Date.now() + milliseconds);
+  await returnToApp(phone);
+};
+
+const lockAndCancel = async (phone) => {
+  phone.biometrics.promptProblem = 'cancelled';
+  await stayAway(phone, 5 * MINUTE);
+  phone.biometrics.promptProblem = null;
+};
+
+describe('A cold start', () => {
+  test('shows Home from the cache after one touch, with no signal', async () => {
+    const world = await worldWithFingerprint();
+    await loseSignal(world);
+
+    await restart(world.phone);
+
+    expect(await screen.findByRole('button', { name: 'Boarding pass' })).toBeOnTheScreen();
+    expect(world.phone.biometrics.promptCount).toBe(1);
+  });
+
+  test('greets by name and sends nothing until the finger is read', async () => {
+    const { phone, server } = await worldWithFingerprint();
+    const refreshCount = server.requestsTo('POST /auth/refresh').length;
+    phone.biometrics.promptProblem = 'cancelled';
+
+    await restart(phone);
+
+    expect(screen.getByText(/Welcome back, Mona/)).toBeOnTheScreen();
+    expect(screen.getByText(/Sign-in was cancelled/)).toBeOnTheScreen();
+    expect(server.requestsTo('POST /auth/refresh')).toHaveLength(refreshCount);
+  });
+
+  test('leaves no unguarded value that signs in', async () => {
+    const { phone } = await worldWithFingerprint();
+
+    await restart(phone);
+    await waitForCacheToSave();
+
+    expect(unguardedValues(phone)).not.toMatch(/refresh-token|access-token|fingerprint-credential/);
+  });
+
+  test('keeps the credential after too many failed touches', async () => {
+    const { phone } = await worldWithFingerprint();
+    phone.biometrics.promptProblem = 'lockedOut';
+    await restart(phone);
+    await screen.findByText(/Try later or use your password/);
+
+    phone.biometrics.promptProblem = null;
+    await press('Use fingerprint');
+
+    expect(home()).toBeOnTheScreen();
+  });
+
+  test('takes the password instead, and ties that session to the phone', async () => {
+    const { phone, server } = await worldWithFingerprint();
+    phone.biometrics.promptProblem = 'cancelled';
+    await restart(phone);
+
+    await press('Use password');
+    await signInWithPassword(server.user);
+
+    expect(home()).toBeOnTheScreen();
+    expect(server.requestsTo('POST /auth/login')[1].body.fingerprintId).toBe(
+      aFingerprintPhone().id
+    );
+  });
+
+  test('explains an added finger, fills in the phone, and offers fingerprint again', async () => {
+    const { phone } = await worldWithFingerprint();
+    await phone.biometrics.enrolAnotherFinger();
+    await restart(phone);
+    await screen.findByText(/fingerprints have changed/);
+
+    await type('Password', 'a long password');
+    await press('Sign in');
+
+    expect(await screen.findByText('Sign in with your fingerprint?')).toBeOnTheScreen();
+  });
+
+  test('explains a revoked credential and removes it', async () => {
+    const { phone, server } = await worldWithFingerprint();
+    server.refuse('POST /auth/refresh', 401, 'fingerprint_revoked');
+
+    await restart(phone);
+
+    expect(await screen.findByText(/Fingerprint sign-in has ended/)).toBeOnTheScreen();
+    expect(phone.biometrics.credential).toBeNull();
+  });
+
+  test('removes a credential that outlived a reinstall, without a prompt', async () => {
+    const { phone } = await worldWithFingerprint();
+    phone.storage.values.clear();
+
+    await restart(phone);
+
+    expect(screen.getByText(/Mahatta was reinstalled/)).toBeOnTheScreen();
+    expect(phone.biometrics).toMatchObject({ credential: null, promptCount: 0 });
+  });
+});
+
+describe('Coming back to the app', () => {
+  test('asks for nothing within five minutes, nor for a refresh', async () => {
+    const { phone, server } = await worldWithFingerprint();
+    const refreshCount = server.requestsTo('POST /auth/refresh').length;
+    server.refuse('GET /account', 401, 'signed_out');
+
+    await stayAway(phone, 5 * MINUTE - SECOND);
+
+    expect(server.requestsTo('POST /auth/refresh')).toHaveLength(refreshCount + 1);
+    expect(phone.biometrics.promptCount).toBe(0);
+  });
+
+  test('hides the screen and its dialog after five minutes', async () => {
+    const { phone } = await worldWithFingerprint();
+    await press('Settings');
+    await press('Edit your name');
+
+    await lockAndCancel(phone);
+
+    expect(screen.queryByText('Account code')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Full name', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('returns to the same screen and typing, whatever Back did meanwhile', async () => {
+    jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+    const { phone } = await worldWithFingerprint();
+    await press('Settings');
+    await press('Edit your name');
+    await type('Full name', 'Mona Adel Ha');
+    await lockAndCancel(phone);
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await press('Use fingerprint');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Mona Adel Ha');
+  });
+
+  test('locks although the clock was set back to hide the absence', async () => {
+    const { phone } = await worldWithFingerprint();
+    await leaveApp(phone);
+    await passTime(6 * MINUTE);
+
+    jest.setSystemTime(Date.now() - 5 * MINUTE);
+    await returnToApp(phone);
+
+    expect(phone.biometrics.promptCount).toBe(1);
+  });
+
+  test('does not lock on a supervisor during a trip', async () => {
+    const { phone, server } = await worldWithFingerprint({ user: { role: 'supervisor' } });
+    server.answer('GET /trips/today', listOf([aRunningStaffTrip()]));
+    await press('Start trip');
+
+    await stayAway(phone, 20 * MINUTE);
+
+    expect(phone.biometrics.promptCount).toBe(0);
+  });
+});
+
+describe('After sign-out', () => {
+  const signInAsOmar = async (server) => {
+    const user = aUser({ id: idNumber(99), name: 'Omar Fathy', phone: '+201000000002' });
+    server.answer('POST /auth/login', { accessToken: 'omar', refreshToken: 'omar', user });
+    server.answer('GET /account', user);
+    server.hang('GET /subscriptions');
+    await signInWithPassword(user);
+    await press('Not now');
+  };
+
+  test('Welcome waits to be asked, and says Face ID where the phone has it', async () => {
+    const { phone } = await worldWithFingerprint();
+    await signOut();
+    phone.biometrics.sensor = { kind: 'face', problem: null };
+
+    await restart(phone);
+
+    expect(screen.getByRole('button', { name: 'Use Face ID' })).toBeOnTheScreen();
+    expect(phone.biometrics.promptCount).toBe(0);
+  });
+
+  test('"Forget this phone" removes the credential, the name and the pass', async () => {
+    const { phone } = await worldWithFingerprint();
+    await signOut();
+
+    await press('Forget this phone');
+    await press('Forget');
+    await waitForCacheToSave();
+
+    expect(phone.biometrics.credential).toBeNull();
+    expect(unguardedValues(phone)).not.toMatch(/Mona|A-PASS/);
+  });
+
+  test('a second account finds nothing of the first', async () => {
+    const { phone, server } = await worldWithFingerprint();
+    await signOut();
+
+    await signInAsOmar(server);
+    await waitForCacheToSave();
+
+    expect(screen.queryByText('Boarding pass')).not.toBeOnTheScreen();
+    expect(phone.biometrics.credential).toBeNull();
+    expect(unguardedValues(phone)).not.toMatch(/Mona|A-PASS/);
+  });
+
+  test("a forgotten phone leaves the account's list at its next sign-in", async () => {
+    const { server } = await worldWithFingerprint();
+    await signOut();
+    await press('Forget this phone');
+    await press('Forget');
+
+    await signInWithPassword(server.user);
+
+    expect(server.requestsTo('DELETE /account/fingerprints/:id')).toHaveLength(1);
+  });
+});

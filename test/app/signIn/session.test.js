@@ -1,0 +1,137 @@
+import { unguardedValues } from './unguardedValues';
+import { refusal } from '../../../dev/fakeServer/createFakeServer';
+import { MINUTE, SECOND } from '../../../domain/time';
+import { callApiAtom } from '../../../src/state/api';
+import { createStoreFor } from '../../../src/state/device';
+import { loadSavedValuesAtom, savedForAccount } from '../../../src/state/saved';
+import { isRefusedAtom } from '../../../src/state/session';
+import { signInAtom } from '../../../src/state/signIn/password';
+import { restoreSessionAtom } from '../../../src/state/signIn/restore';
+import { checkSensorAtom } from '../../../src/state/signIn/sensor';
+import { signOutAtom } from '../../../src/state/signIn/signOut';
+import { toastAtom } from '../../../src/state/toast';
+import { userAtom } from '../../../src/state/user';
+import { fakeWorld } from '../support/fakeWorld';
+
+const LOGIN = { phone: '+201000000001', password: 'a long password' };
+
+/** The app's state after a start, with no screens. */
+const start = async (phone) => {
+  const store = createStoreFor(phone);
+  await store.set(loadSavedValuesAtom);
+  await store.set(checkSensorAtom);
+  await store.set(restoreSessionAtom);
+  return store;
+};
+
+const startedWorld = async (options) => {
+  const world = await fakeWorld(options);
+  return { ...world, store: await start(world.phone) };
+};
+
+const readLines = (store) => store.set(callApiAtom, 'GET /lines').catch((error) => error.code);
+
+const rotatedSession = ({ user }) => ({ accessToken: 'new', refreshToken: 'rotated', user });
+
+const tokensSent = (server) =>
+  server.requestsTo('POST /auth/refresh').map(({ body }) => body.refreshToken);
+
+test('five calls that get a 401 together share one refresh', async () => {
+  const { store, server } = await startedWorld({ signedIn: false });
+  await store.set(signInAtom, LOGIN);
+  server.answer('POST /auth/refresh', rotatedSession(server));
+  server.answer('GET /lines', ({ token }) => {
+    if (token !== 'new') throw refusal(401, 'signed_out');
+    return 'lines';
+  });
+
+  const answers = await Promise.all(Array.from({ length: 5 }, () => readLines(store)));
+
+  expect(answers).toEqual(Array(5).fill('lines'));
+  expect(tokensSent(server)).toHaveLength(1);
+});
+
+test('retries a refresh whose reply was lost, five minutes later', async () => {
+  const { store, server } = await startedWorld();
+  server.hang('POST /auth/refresh');
+  readLines(store);
+  await jest.advanceTimersByTimeAsync(5 * MINUTE);
+  server.answerAsUsual('POST /auth/refresh');
+
+  expect(await readLines(store)).toHaveProperty('items');
+  expect(tokensSent(server)).toEqual(['a-refresh-token', 'a-refresh-token']);
+});
+
+test('does not take a server error for a refusal', async () => {
+  const { store, server } = await startedWorld();
+  server.refuse('POST /auth/refresh', 503, 'unavailable');
+
+  await readLines(store);
+
+  expect(store.get(isRefusedAtom)).toBe(false);
+});
+
+test('keeps a rotated token although the store is full', async () => {
+  const { store, server, phone } = await startedWorld();
+  server.answer('POST /auth/refresh', rotatedSession(server));
+  phone.storage.capacity = 0;
+  await readLines(store);
+
+  await readLines(await start(phone));
+
+  expect(tokensSent(server)).toEqual(['a-refresh-token', 'rotated']);
+});
+
+test('signs in although the store is full, and says that it is', async () => {
+  const { store, phone } = await startedWorld({ signedIn: false });
+  phone.storage.capacity = 0;
+
+  await store.set(signInAtom, LOGIN);
+
+  expect(store.get(userAtom).name).toBe('Mona Adel');
+  expect(store.get(toastAtom)).toMatch(/could not save/);
+});
+
+test('signs out without waiting for the server', async () => {
+  const { store, server, phone } = await startedWorld();
+  server.hang('POST /auth/logout');
+
+  await store.set(signOutAtom);
+
+  expect(server.requestsTo('POST /auth/logout')).toHaveLength(1);
+  expect(unguardedValues(phone)).not.toMatch(/refresh-token|Mona/);
+});
+
+test('a refresh that lands after sign-out signs nobody in', async () => {
+  const { store, server, phone } = await startedWorld();
+  server.delay('POST /auth/refresh', 5 * SECOND, rotatedSession(server));
+  readLines(store);
+
+  await store.set(signOutAtom);
+  await jest.advanceTimersByTimeAsync(5 * SECOND);
+
+  expect(store.get(userAtom)).toBeNull();
+  expect(unguardedValues(phone)).not.toContain('rotated');
+});
+
+test("keeps an account's unsent work past a sign-out", async () => {
+  const draftAtom = savedForAccount('draft', null);
+  const { store, phone } = await startedWorld();
+  await store.set(draftAtom, 'unsent');
+  await store.set(signOutAtom);
+
+  const restarted = await start(phone);
+  await restarted.set(signInAtom, LOGIN);
+
+  expect(restarted.get(draftAtom)).toBe('unsent');
+});
+
+test('discards a refresh token that outlived a reinstall', async () => {
+  const { phone } = await fakeWorld();
+  phone.storage.values.clear();
+
+  const store = await start(phone);
+
+  expect(store.get(userAtom)).toBeNull();
+  expect(unguardedValues(phone)).not.toContain('refresh-token');
+});
