@@ -66,7 +66,7 @@ export default {
   amountDue: 'Amount due',
   askHowToPay: 'Ask your supervisor where to pay, and keep the receipt.',
   photo: 'Receipt photo',
-  photoHint: 'Make sure that the amount and the reference number can be read.',
+  photoHint: 'Keep the amount and reference readable.',
   camera: 'Camera',
   gallery: 'Gallery',
   cameraDenied:
@@ -99,7 +99,7 @@ export default {
 
   passCode: 'Boarding pass QR code',
   validUntil: 'Valid until {{date}}',
-  passHint: 'Show this to the supervisor as you board. It works without a signal.',
+  passHint: 'Show this as you board.\nIt works without a signal.',
   passEnded: 'This pass ended on {{date}}',
   passEndedHint: 'It boards you again once a renewal is approved.',
   noPass: 'No boarding pass yet',

@@ -8,7 +8,7 @@ import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import Screen from '../../../components/Screen';
 import { useLine, usePlans, useStops } from '../../../state/lines';
-import { useRecord } from '../../../state/queries';
+import { useLiveLine } from '../../../state/live';
 import LineHeading from '../components/LineHeading';
 
 const isOpenToRiders = (line, stops = [], plans = []) =>
@@ -20,7 +20,7 @@ const LineDetail = ({ route }) => {
   const lineQuery = useLine(lineId);
   const stopsQuery = useStops(lineId);
   const plansQuery = usePlans(lineId);
-  const { data: live } = useRecord(`/lines/${lineId}/live`);
+  const { data: live } = useLiveLine(lineId);
   const takesSubscriptions = isOpenToRiders(lineQuery.data, stopsQuery.data, plansQuery.data);
 
   return (

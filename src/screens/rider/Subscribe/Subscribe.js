@@ -5,6 +5,7 @@ import StopFields from './components/StopFields';
 import { useSubscribe } from './useSubscribe';
 import { subscriptionSchema } from '../../../../domain/schemas/subscriptions';
 import Loaded from '../../../components/Loaded';
+import Panel from '../../../components/Panel';
 import Screen from '../../../components/Screen';
 import LeaveGuard from '../../../components/form/LeaveGuard';
 import Submit from '../../../components/form/Submit';
@@ -30,7 +31,9 @@ const Subscribe = ({ route }) => {
       <Loaded queries={queries}>
         {(line, stops, plans) => (
           <>
-            <LineHeading line={line} />
+            <Panel>
+              <LineHeading line={line} />
+            </Panel>
             <PlanField form={form} plans={plans} />
             <StopFields form={form} stops={stops} />
           </>

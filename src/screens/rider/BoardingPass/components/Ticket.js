@@ -44,11 +44,13 @@ const Ticket = ({ subscription, isValid, groundColor }) => {
       <View style={styles.stub}>
         <LineHeading line={line} detail={pickupStopName} />
         {isValid && (
-          <Tag
-            tone="good"
-            icon="check"
-            label={t('rider.validUntil', { date: formatDate(endAt) })}
-          />
+          <View style={styles.validity}>
+            <Tag
+              tone="good"
+              icon="check"
+              label={t('rider.validUntil', { date: formatDate(endAt) })}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -59,7 +61,8 @@ const styles = StyleSheet.create({
   ticket: { alignSelf: 'center', borderRadius: radius.round, backgroundColor: colors.white },
   rider: { paddingHorizontal: space.xl, paddingTop: space.l },
   avatar: { backgroundColor: colors.amber },
-  stub: { gap: space.m, padding: space.xl, paddingTop: space.xs },
+  validity: { alignSelf: 'center' },
+  stub: { gap: space.m, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.l },
 });
 
 export default Ticket;

@@ -8,6 +8,7 @@ import DraftField from './DraftField';
 import PhotoField from './PhotoField';
 import SendReceipt from './SendReceipt';
 import { receiptSchema } from '../../../../../domain/schemas/subscriptions';
+import Note from '../../../../components/Note';
 import Screen from '../../../../components/Screen';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { useDraft } from '../../../../state/drafts/drafts';
@@ -20,7 +21,8 @@ const ReceiptForm = ({ subscription }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const { id, amountDue } = subscription;
+  const { id, amountDue, receipts } = subscription;
+  const reason = receipts[0]?.reason;
   const draft = useDraft(id);
   const sendDraft = useSendDraft(id);
 
@@ -39,6 +41,7 @@ const ReceiptForm = ({ subscription }) => {
       title={t('rider.uploadReceipt')}
       actions={draft && <DeleteDraft subscriptionId={id} disabled={form.formState.isSubmitting} />}
       footer={<SendReceipt form={form} hasDraft={Boolean(draft)} />}>
+      {reason && <Note tone="bad" text={t('rider.steps.reupload', { reason })} />}
       <AmountDue subscription={subscription} />
       <PhotoField form={form} subscriptionId={id} />
       <DraftField
