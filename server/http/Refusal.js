@@ -17,6 +17,8 @@ export const tooManyRequests = (retryInSeconds) =>
     retryInSeconds,
   });
 
+export const unavailable = () => new Refusal(503, 'unavailable', 'The database does not answer.');
+
 /** `fields` maps each bad field to its problem, such as `{ phone: 'phone_invalid' }`. */
 export const invalidInput = (fields) => {
   const problems = Object.entries(fields).map(([field, problem]) => `${field} (${problem})`);

@@ -1,4 +1,4 @@
-import { invalidInput, Refusal } from './Refusal.js';
+import { invalidInput, Refusal, unavailable } from './Refusal.js';
 import { describeError } from '../logging.js';
 
 const toRefusal = (error) => {
@@ -9,6 +9,14 @@ const toRefusal = (error) => {
   return null;
 };
 
+// pg gives these errors no code.
+const LOST_CONNECTION = /^Connection terminated|when trying to connect$|is not queryable$/;
+
+const isDatabaseDown = (error) =>
+  error.severity === 'FATAL' ||
+  ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'].includes(error.code) ||
+  LOST_CONNECTION.test(error.message);
+
 export const SERVER_ERROR = { code: 'server_error', message: 'Something went wrong. Try again.' };
 
 export const answerError = (logger) => (error, request, response, _next) => {
@@ -18,5 +26,6 @@ export const answerError = (logger) => (error, request, response, _next) => {
     return;
   }
   logger.error({ error: describeError(error), route: request.route?.path }, 'Request failed');
-  response.status(500).json(SERVER_ERROR);
+  if (isDatabaseDown(error)) response.status(503).json(unavailable().body);
+  else response.status(500).json(SERVER_ERROR);
 };
