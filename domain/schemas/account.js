@@ -3,6 +3,7 @@ import { z } from 'zod';
 import * as field from './fields.js';
 
 export const BUS_ALERT_MINUTES = [0, 5, 10];
+export const DAYS_TO_ERASE = 30;
 
 export const accountChangeSchema = z
   .object({

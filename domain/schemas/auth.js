@@ -14,7 +14,11 @@ export const registerSchema = z.object({
   locale: field.locale.default('ar'),
 });
 
-export const signInSchema = z.object({ phone: field.phone, password: field.password });
+export const signInSchema = z.object({
+  phone: field.phone,
+  password: field.password,
+  fingerprintId: field.id.nullish(),
+});
 
 export const refreshSchema = z.union(
   [z.object({ refreshToken: field.token }), z.object({ fingerprintCredential: field.token })],

@@ -1,12 +1,11 @@
 import { DELETION_REQUESTED } from './alerts.js';
 import { readUser } from './users.js';
+import { DAYS_TO_ERASE } from '../../domain/schemas/account.js';
 import { addDaysTo } from '../../domain/time.js';
 import { inTransaction, queryAll } from '../database/query.js';
 import { Refusal } from '../http/Refusal.js';
 import { wholeList } from '../http/lists.js';
 import { dateIn } from '../localTime.js';
-
-const DAYS_TO_ERASE = 30;
 
 /** The day at whose start the account is erased. */
 export const dueDateOf = (requestedAt, timeZone) =>

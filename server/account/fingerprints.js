@@ -28,7 +28,14 @@ const revoke = async (db, { fingerprintId, exceptSessionId }, io) => {
   db.afterCommit(() => closeSockets(io, ended));
 };
 
-export const removeFingerprint = ({ user, sessionId, params }, { pool, io }) =>
+/** With fingerprint off, the phone relies on its stored refresh token again. */
+const releaseSession = (db, { fingerprintId, sessionId }, now) =>
+  db.query(
+    'UPDATE sessions SET allows_retry = true, expires_at = $3 WHERE id = $1 AND fingerprint_id = $2',
+    [sessionId, fingerprintId, after(now, UNUSED_LIFE)]
+  );
+
+export const removeFingerprint = ({ user, sessionId, params }, { pool, clock, io }) =>
   inTransaction(pool, async (db) => {
     const fingerprint = await queryOne(
       db,
@@ -36,6 +43,7 @@ export const removeFingerprint = ({ user, sessionId, params }, { pool, io }) =>
       [params.id, user.id]
     );
     if (!fingerprint) throw notFound('phone');
+    await releaseSession(db, { fingerprintId: fingerprint.id, sessionId }, clock.now());
     await revoke(db, { fingerprintId: fingerprint.id, exceptSessionId: sessionId }, io);
   });
 

@@ -11,23 +11,29 @@ const wrongCredentials = () =>
   new Refusal(401, 'wrong_credentials', 'The phone number or password is wrong.');
 
 // The password is matched again under a lock, since it may have changed while the hash waited.
-const startSession = async ({ id, passwordHash }, services) => {
+const START_SESSION = `
+  WITH account AS (SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE)
+  INSERT INTO sessions (user_id, fingerprint_id, family_hash, token_hash, last_used_at, expires_at)
+  SELECT
+    account.id,
+    (SELECT id FROM fingerprints WHERE id = $3 AND user_id = account.id FOR KEY SHARE),
+    $4, $5, $6, $7
+  FROM account
+  RETURNING id, user_id`;
+
+/** With the id of the phone's fingerprint credential, removing that phone ends this session too. */
+const startSession = async ({ id, passwordHash, fingerprintId }, services) => {
   const now = services.clock.now();
   const refreshToken = firstRefreshToken();
-  const session = await queryOne(
-    services.pool,
-    `INSERT INTO sessions (user_id, family_hash, token_hash, last_used_at, expires_at)
-     SELECT id, $3, $4, $5, $6 FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE
-     RETURNING id, user_id`,
-    [
-      id,
-      passwordHash,
-      hashFamily(refreshToken),
-      hashSecret(refreshToken),
-      now,
-      after(now, UNUSED_LIFE),
-    ]
-  );
+  const session = await queryOne(services.pool, START_SESSION, [
+    id,
+    passwordHash,
+    fingerprintId,
+    hashFamily(refreshToken),
+    hashSecret(refreshToken),
+    now,
+    after(now, UNUSED_LIFE),
+  ]);
   if (!session) throw wrongCredentials();
   return sessionReply(session, refreshToken, services);
 };
@@ -53,5 +59,5 @@ export const signInWithPassword = async ({ address, body }, services) => {
   );
   const isRight = await tryPassword({ ...body, passwordHash: account?.passwordHash }, services);
   if (!isRight) throw wrongCredentials();
-  return startSession(account, services);
+  return startSession({ ...account, fingerprintId: body.fingerprintId }, services);
 };

@@ -1,7 +1,7 @@
 import { DAY } from '../../../domain/time.js';
 import { at, clock } from '../../support/clock.js';
-import { newRider, signIn } from '../../support/people.js';
-import { setUpServer } from '../../support/server.js';
+import { newRider, PASSWORD, signIn } from '../../support/people.js';
+import { setUpServer, visitor } from '../../support/server.js';
 import {
   isSignedIn,
   refresh,
@@ -62,6 +62,16 @@ describe('turning fingerprint on', () => {
     clock.advance(DAY);
 
     expect(await tryRefresh(rider.session)).toMatchObject({ status: 401 });
+  });
+
+  test('and off again lets that token live on', async () => {
+    const rider = await newRider();
+    const { id } = await turnOnFingerprint(rider);
+    await rider.call(`DELETE /account/fingerprints/${id}`);
+
+    clock.advance(7 * DAY);
+
+    expect(await tryRefresh(rider.session)).toMatchObject({ status: 200 });
   });
 
   test('leaves later refreshes safe to retry', async () => {
@@ -156,5 +166,30 @@ describe("the account's fingerprint phones", () => {
     const reply = await stranger.attempt(`DELETE /account/fingerprints/${fingerprint.id}`);
 
     expect(reply.status).toBe(404);
+  });
+});
+
+describe('a password sign-in that names a fingerprint phone', () => {
+  const signInOn = (fingerprint, { phone }) =>
+    visitor.call('POST /auth/login', { phone, password: PASSWORD, fingerprintId: fingerprint.id });
+
+  test('ends when that phone is removed', async () => {
+    const rider = await newRider();
+    const fingerprint = await turnOnFingerprint(rider);
+    const session = await signInOn(fingerprint, rider);
+
+    await rider.call(`DELETE /account/fingerprints/${fingerprint.id}`);
+
+    expect(await isSignedIn(session)).toBe(false);
+  });
+
+  test("goes on if the phone was another account's", async () => {
+    const owner = await newRider();
+    const fingerprint = await turnOnFingerprint(owner);
+    const session = await signInOn(fingerprint, await newRider());
+
+    await owner.call(`DELETE /account/fingerprints/${fingerprint.id}`);
+
+    expect(await isSignedIn(session)).toBe(true);
   });
 });
