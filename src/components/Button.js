@@ -12,7 +12,7 @@ const KINDS = {
 };
 
 // Paper's own Button cuts its label to one line, which large text does not fit.
-const Button = ({ label, icon, kind = 'primary', isBusy = false, disabled, onPress, style }) => {
+const Button = ({ label, icon, kind = 'primary', isBusy, disabled, onPress, style, ...props }) => {
   const { color, backgroundColor } = KINDS[kind];
 
   return (
@@ -23,7 +23,8 @@ const Button = ({ label, icon, kind = 'primary', isBusy = false, disabled, onPre
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}>
+      style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}
+      {...props}>
       <View style={styles.content}>
         {isBusy && <ActivityIndicator color={color} />}
         {icon && !isBusy && <Icon source={icon} size={20} color={color} />}

@@ -20,6 +20,9 @@ export const formatDate = (date) => formatWith('d MMMM yyyy', date);
 /** "Sunday 7 February", from `YYYY-MM-DD`. */
 export const formatDay = (date) => formatWith('EEEE d MMMM', date);
 
+/** 0 is Sunday. */
+export const formatWeekday = (day) => DATE_LOCALES[i18n.language].localize.day(day);
+
 export const formatMoney = (amount, currency) =>
   i18n.t('common.money', {
     amount: amount.toLocaleString('en', { minimumFractionDigits: amount % 1 ? 2 : 0 }),

@@ -1,1 +1,14 @@
 export { default as Admin } from './Admin';
+export { default as DeletionRequests } from './DeletionRequests';
+export { default as PaymentNote } from './PaymentNote';
+export { default as EditLine } from './lines/EditLine';
+export { default as LineSetup } from './lines/LineSetup';
+export { default as EditPlan } from './plans/EditPlan';
+export { default as LinePlans } from './plans/LinePlans';
+export { default as EditStop } from './stops/EditStop';
+export { default as LineStops } from './stops/LineStops';
+export { default as AddSupervisor } from './supervisors/AddSupervisor';
+export { default as LineSupervisors } from './supervisors/LineSupervisors';
+export { default as AddTrips } from './trips/AddTrips';
+export { default as EditTrip } from './trips/EditTrip';
+export { default as LineTrips } from './trips/LineTrips';

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import Screen from '../../../components/Screen';
+import LeaveGuard from '../../../components/form/LeaveGuard';
+import Submit from '../../../components/form/Submit';
+
+const FormScreen = ({ form, title, submitLabel, children }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={title} footer={<Submit form={form} label={submitLabel ?? t('common.save')} />}>
+      {children}
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+};
+
+export default FormScreen;
