@@ -64,6 +64,8 @@ export const recordScans = async ({ user, body }, { pool, clock, passSigningKey 
   const sent = await readScans(body.scans, passSigningKey);
 
   return inTransaction(pool, async (db) => {
+    // The lock keeps the supervisor from being erased before their scans are stored.
+    await db.query('SELECT FROM users WHERE id = $1 FOR KEY SHARE', [user.id]);
     const scans = await lookUpScans(db, user, sent);
     const rows = scans.filter(mayBoard).map((scan) => toRow(scan, user, clock.now()));
     const boardings = await storeBoardings(db, rows);

@@ -5,6 +5,7 @@ import { readLine } from './readLines.js';
 import { settleRoles } from './supervisors.js';
 import { MAX_LINE_NUMBER } from '../../domain/limits.js';
 import { LINE_COLORS } from '../../domain/lineColors.js';
+import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';
 
@@ -58,16 +59,15 @@ export const changeLine = ({ user, params, body }, services) =>
 export const deleteLine = ({ user, params }, services) =>
   editLine(user, params.id, services, async (db) => {
     const line = await readLine(db, user, params.id);
-    // The timetable goes first, so that no trip can start between the count and the deletion.
-    await db.query('DELETE FROM trips WHERE line_id = $1 AND started_at IS NULL', [line.id]);
     const uses = await queryOne(
       db,
       `SELECT (SELECT count(*) FROM subscriptions WHERE line_id = $1) AS subscriptions,
-         (SELECT count(*) FROM trips WHERE line_id = $1) AS trips`,
+         (SELECT count(*) FROM trips WHERE line_id = $1 AND started_at IS NOT NULL) AS trips`,
       [line.id]
     );
     checkUnused(uses);
 
+    await lockUsers(db, line.supervisorIds);
     await db.query('DELETE FROM lines WHERE id = $1', [line.id]);
     await settleRoles(db, line.supervisorIds);
   });

@@ -1,4 +1,6 @@
 import { lockLine } from './lineAccess.js';
+import { readLine } from './readLines.js';
+import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryAll, queryOne } from '../database/query.js';
 import { Refusal } from '../http/Refusal.js';
 
@@ -12,8 +14,6 @@ export const readSupervisors = (db, lineId) =>
 
 /** Whoever has a line is a supervisor and whoever has none is a rider. An admin stays an admin. */
 export const settleRoles = async (db, userIds) => {
-  // Locked first, so that the update sees a change made meanwhile to another of their lines.
-  await db.query('SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
   await db.query(
     `UPDATE users SET role = CASE
        WHEN EXISTS (SELECT FROM line_supervisors WHERE user_id = users.id) THEN 'supervisor'
@@ -29,13 +29,14 @@ export const addSupervisor = ({ user, params, body }, { pool }) =>
     await lockLine(db, user, params.id);
     const person = await queryOne(
       db,
-      'SELECT id FROM users WHERE org_id = $1 AND phone = $2 AND account_code = $3 FOR KEY SHARE',
+      'SELECT id FROM users WHERE org_id = $1 AND phone = $2 AND account_code = $3',
       [user.orgId, body.phone, body.accountCode]
     );
     if (!person) {
       throw new Refusal(404, 'account_not_matched', 'No user has that phone and account code.');
     }
 
+    await lockUsers(db, [person.id]);
     await db.query(
       'INSERT INTO line_supervisors (line_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
       [params.id, person.id]
@@ -48,10 +49,10 @@ export const addSupervisor = ({ user, params, body }, { pool }) =>
 export const removeSupervisor = ({ user, params }, { pool }) =>
   inTransaction(pool, async (db) => {
     await lockLine(db, user, params.id);
-    const removed = await queryOne(
-      db,
-      'DELETE FROM line_supervisors WHERE line_id = $1 AND user_id = $2 RETURNING user_id',
-      [params.id, params.userId]
-    );
-    if (removed) await settleRoles(db, [removed.userId]);
+    const { supervisorIds } = await readLine(db, user, params.id);
+    if (!supervisorIds.includes(params.userId)) return;
+
+    await lockUsers(db, [params.userId]);
+    await db.query('DELETE FROM line_supervisors WHERE line_id = $1 AND user_id = $2', [params.id, params.userId]);
+    await settleRoles(db, [params.userId]);
   });

@@ -1,12 +1,12 @@
 import { readSubscription } from './readSubscriptions.js';
-import { lockRider } from './rules.js';
+import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction } from '../database/query.js';
 import { Refusal } from '../http/Refusal.js';
 import { dateIn } from '../localTime.js';
 
 export const cancelSubscription = ({ user, params }, { pool, clock }) =>
   inTransaction(pool, async (db) => {
-    await lockRider(db, user.id);
+    await lockUsers(db, [user.id]);
     const today = dateIn(user.timeZone, clock.now());
     const subscription = await readSubscription(db, { id: params.id, userId: user.id, today });
     if (['active', 'expired'].includes(subscription.status)) {

@@ -31,6 +31,8 @@ export const readReceiptOwner = async (db, receiptId) => {
 };
 
 export const listPendingReceipts = async ({ user, query }, { pool }) => {
+  // Read apart, so that the planner knows whether the next query is for one line or for hundreds.
+  const lines = await queryAll(pool, 'SELECT line_id FROM line_staff WHERE user_id = $1', [user.id]);
   const receipts = await queryAll(
     pool,
     `SELECT ${RECEIPT_COLUMNS}, receipts.serial, users.name AS rider_name, line,
@@ -41,11 +43,10 @@ export const listPendingReceipts = async ({ user, query }, { pool }) => {
      JOIN plans ON plans.id = plan_id
      JOIN users ON users.id = user_id
      WHERE receipts.status = 'pending' AND subscriptions.status <> 'cancelled'
-       AND subscriptions.line_id IN (SELECT line_id FROM line_staff WHERE user_id = $1)
-       AND user_id <> $1 AND receipts.serial > $2
+       AND subscriptions.line_id = ANY($1) AND user_id <> $2 AND receipts.serial > $3
      ORDER BY receipts.serial
-     LIMIT $3`,
-    [user.id, query.after ?? 0, PAGE_QUERY_LIMIT]
+     LIMIT $4`,
+    [lines.map((line) => line.lineId), user.id, query.after ?? 0, PAGE_QUERY_LIMIT]
   );
   return pageBySerial(receipts);
 };

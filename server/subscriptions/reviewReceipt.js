@@ -1,9 +1,10 @@
 import { activatedAlert, rejectedAlert } from './alerts.js';
 import { readReceiptOwner, RECEIPT_COLUMNS } from './readReceipts.js';
 import { readSubscription } from './readSubscriptions.js';
-import { checkNotCancelled, lockRider } from './rules.js';
+import { checkNotCancelled } from './rules.js';
 import { signPass } from '../../domain/pass.js';
 import { addDaysTo } from '../../domain/time.js';
+import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryOne } from '../database/query.js';
 import { Refusal } from '../http/Refusal.js';
 import { checkRunsLine } from '../lines/lineAccess.js';
@@ -46,7 +47,7 @@ export const reviewReceipt = ({ user, params, body }, services) =>
     await checkRunsLine(db, user, lineId);
     if (userId === user.id) throw new Refusal(403, 'own_receipt', 'Nobody reviews their own receipt.');
 
-    await lockRider(db, userId);
+    await lockUsers(db, [userId, user.id]);
     const today = dateIn(user.timeZone, services.clock.now());
     const subscription = await readSubscription(db, { id: subscriptionId, userId, today });
     checkNotCancelled(subscription);

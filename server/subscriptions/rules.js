@@ -1,12 +1,6 @@
 import { queryOne } from '../database/query.js';
-import { notFound, Refusal } from '../http/Refusal.js';
+import { Refusal } from '../http/Refusal.js';
 import { readLine } from '../lines/readLines.js';
-
-/** Every change to a rider's subscriptions starts here, so that such changes take turns. */
-export const lockRider = async (db, userId) => {
-  const rider = await queryOne(db, 'SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-  if (!rider) throw notFound('rider');
-};
 
 export const checkLineIsActive = async (db, user, lineId) => {
   const line = await readLine(db, user, lineId);

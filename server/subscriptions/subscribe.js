@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { readSubscription } from './readSubscriptions.js';
-import { checkLineIsActive, lockRider, makeWayFor } from './rules.js';
+import { checkLineIsActive, makeWayFor } from './rules.js';
+import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction } from '../database/query.js';
 import { notFound, Refusal } from '../http/Refusal.js';
 import { readPlan } from '../lines/plans.js';
@@ -29,7 +30,7 @@ export const subscribe = ({ user, body }, { pool, clock }) =>
     await checkStops(db, body);
     const { price, currency, durationDays } = await readPlan(db, lineId, planId);
 
-    await lockRider(db, user.id);
+    await lockUsers(db, [user.id]);
     await makeWayFor(db, { id, userId: user.id, lineId }, today);
     await db.query(
       `INSERT INTO subscriptions (id, user_id, line_id, plan_id, pickup_stop_id, drop_stop_id,

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { RECEIPT_COLUMNS } from './readReceipts.js';
 import { readSubscription } from './readSubscriptions.js';
 import { cleanPhoto } from './receiptPhoto.js';
-import { checkLineIsActive, checkNotCancelled, lockRider, makeWayFor } from './rules.js';
+import { checkLineIsActive, checkNotCancelled, makeWayFor } from './rules.js';
+import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryOne } from '../database/query.js';
 import { notFound, Refusal } from '../http/Refusal.js';
 import { dateIn } from '../localTime.js';
@@ -40,11 +41,12 @@ const storeReceipt = async (db, subscription, upload) => {
   return receipt;
 };
 
-export const uploadReceipt = async ({ user, params, body, file }, { pool, clock }) => {
+export const uploadReceipt = async ({ user, params, body, file }, { pool, clock, rateLimits }) => {
+  await rateLimits.receiptsByUser.spend(user.id);
   const jpeg = await cleanPhoto(file);
 
   return inTransaction(pool, async (db) => {
-    await lockRider(db, user.id);
+    await lockUsers(db, [user.id]);
     const today = dateIn(user.timeZone, clock.now());
     const subscription = await readSubscription(db, { id: params.id, userId: user.id, today });
     const sentBefore = subscription.receipts.find((receipt) => receipt.id === body.id);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fromBase45, toBase45 } from '../../domain/base45.js';
 import { passPublicKey, readPass, signPass } from '../../domain/pass.js';

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { MAX_RECEIPT_BYTES } from '../../../domain/limits.js';
+import { RATES } from '../../../server/http/createRateLimits.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
 import { server, setUpServer } from '../../support/server.js';
@@ -108,6 +109,16 @@ test('refuses a photo over the size limit', async () => {
   const reply = await attemptUpload(rider, { image: Buffer.alloc(MAX_RECEIPT_BYTES + 1) });
 
   expect(reply).toMatchObject({ status: 413, body: { code: 'too_large' } });
+});
+
+test('asks a rider who has sent too many photos to wait', async () => {
+  for (let sent = 0; sent < RATES.receiptsByUser.points; sent++) {
+    await server.services.rateLimits.receiptsByUser.spend(rider.id);
+  }
+
+  const { body } = await attemptUpload(rider);
+
+  expect(body.code).toBe('too_many_requests');
 });
 
 test('names a missing photo', async () => {
