@@ -25,6 +25,8 @@ export const lookUpScans = async (db, user, scans) => {
   return scans.map((scan) => ({
     ...scan,
     trip: trips.find(({ id }) => id === scan.tripId),
-    subscription: subscriptions.find(({ subscriptionId }) => subscriptionId === scan.subscriptionId),
+    subscription: subscriptions.find(
+      ({ subscriptionId }) => subscriptionId === scan.subscriptionId
+    ),
   }));
 };

@@ -15,7 +15,9 @@ export const PASS_HOLDER_COLUMNS = `
   ) AS periods`;
 
 export const readRoster = async ({ user, params }, { pool, clock, passSigningKey }) => {
-  const trip = await queryOne(pool, 'SELECT id, line_id, date FROM trips WHERE id = $1', [params.id]);
+  const trip = await queryOne(pool, 'SELECT id, line_id, date FROM trips WHERE id = $1', [
+    params.id,
+  ]);
   if (!trip) throw notFound('trip');
   await checkRunsLine(pool, user, trip.lineId);
 

@@ -13,7 +13,9 @@ export const issueInboxToken = async ({ sessionId }, { tokens, clock }) => ({
 
 export const inboxTokenHolder = async ({ token }, { pool, tokens }) => {
   const { sessionId } = await tokens.verify('inbox', token);
-  const user = await queryOne(pool, 'SELECT user_id AS id FROM sessions WHERE id = $1', [sessionId]);
+  const user = await queryOne(pool, 'SELECT user_id AS id FROM sessions WHERE id = $1', [
+    sessionId,
+  ]);
   if (!user) throw signedOut();
   return { user };
 };

@@ -56,7 +56,12 @@ export const lineRoutes = [
   { route: 'DELETE /admin/lines/:id', access: admin, handle: deleteLine },
 
   { route: 'POST /admin/lines/:id/stops', access: admin, body: stopSchema, handle: addStop },
-  { route: 'PUT /admin/lines/:id/stop-order', access: admin, body: stopOrderSchema, handle: reorderStops },
+  {
+    route: 'PUT /admin/lines/:id/stop-order',
+    access: admin,
+    body: stopOrderSchema,
+    handle: reorderStops,
+  },
   { route: 'PATCH /admin/stops/:id', access: admin, body: stopChangeSchema, handle: changeStop },
   { route: 'DELETE /admin/stops/:id', access: admin, handle: deleteStop },
 
@@ -65,6 +70,11 @@ export const lineRoutes = [
   { route: 'DELETE /admin/plans/:id', access: admin, handle: deletePlan },
 
   { route: 'GET /admin/lines/:id/supervisors', access: admin, handle: listOfLine(readSupervisors) },
-  { route: 'POST /admin/lines/:id/supervisors', access: admin, body: supervisorSchema, handle: addSupervisor },
+  {
+    route: 'POST /admin/lines/:id/supervisors',
+    access: admin,
+    body: supervisorSchema,
+    handle: addSupervisor,
+  },
   { route: 'DELETE /admin/lines/:id/supervisors/:userId', access: admin, handle: removeSupervisor },
 ];

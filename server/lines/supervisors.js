@@ -53,6 +53,9 @@ export const removeSupervisor = ({ user, params }, { pool }) =>
     if (!supervisorIds.includes(params.userId)) return;
 
     await lockUsers(db, [params.userId]);
-    await db.query('DELETE FROM line_supervisors WHERE line_id = $1 AND user_id = $2', [params.id, params.userId]);
+    await db.query('DELETE FROM line_supervisors WHERE line_id = $1 AND user_id = $2', [
+      params.id,
+      params.userId,
+    ]);
     await settleRoles(db, [params.userId]);
   });

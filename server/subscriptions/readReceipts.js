@@ -32,7 +32,9 @@ export const readReceiptOwner = async (db, receiptId) => {
 
 export const listPendingReceipts = async ({ user, query }, { pool }) => {
   // Read apart, so that the planner knows whether the next query is for one line or for hundreds.
-  const lines = await queryAll(pool, 'SELECT line_id FROM line_staff WHERE user_id = $1', [user.id]);
+  const lines = await queryAll(pool, 'SELECT line_id FROM line_staff WHERE user_id = $1', [
+    user.id,
+  ]);
   const receipts = await queryAll(
     pool,
     `SELECT ${RECEIPT_COLUMNS}, receipts.serial, users.name AS rider_name, line,

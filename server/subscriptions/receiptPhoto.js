@@ -10,7 +10,13 @@ const MAX_PIXELS = 25_000_000;
 const MAX_KEPT_SIDE = 2000;
 
 const readForm = multer({
-  limits: { fileSize: MAX_RECEIPT_BYTES, files: 1, fields: 10, fieldSize: 4000, fieldNestingDepth: 0 },
+  limits: {
+    fileSize: MAX_RECEIPT_BYTES,
+    files: 1,
+    fields: 10,
+    fieldSize: 4000,
+    fieldNestingDepth: 0,
+  },
 }).single('image');
 
 // Photos share Node's few worker threads with the token check of every bus position.

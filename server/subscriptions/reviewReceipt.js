@@ -45,7 +45,8 @@ export const reviewReceipt = ({ user, params, body }, services) =>
   inTransaction(services.pool, async (db) => {
     const { subscriptionId, userId, lineId } = await readReceiptOwner(db, params.id);
     await checkRunsLine(db, user, lineId);
-    if (userId === user.id) throw new Refusal(403, 'own_receipt', 'Nobody reviews their own receipt.');
+    if (userId === user.id)
+      throw new Refusal(403, 'own_receipt', 'Nobody reviews their own receipt.');
 
     await lockUsers(db, [userId, user.id]);
     const today = dateIn(user.timeZone, services.clock.now());
@@ -61,7 +62,8 @@ export const reviewReceipt = ({ user, params, body }, services) =>
     );
     if (!receipt) throw new Refusal(409, 'already_reviewed', 'The receipt was already reviewed.');
 
-    if (receipt.status === 'approved') await approve(db, { receipt, subscription, today }, services);
+    if (receipt.status === 'approved')
+      await approve(db, { receipt, subscription, today }, services);
     else await reject(db, { receipt, subscription }, services);
     return receipt;
   });

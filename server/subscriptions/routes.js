@@ -6,7 +6,11 @@ import { reviewReceipt } from './reviewReceipt.js';
 import { subscribe } from './subscribe.js';
 import { uploadReceipt } from './uploadReceipt.js';
 import { receiptPageSchema } from '../../domain/schemas/lists.js';
-import { receiptSchema, reviewSchema, subscriptionSchema } from '../../domain/schemas/subscriptions.js';
+import {
+  receiptSchema,
+  reviewSchema,
+  subscriptionSchema,
+} from '../../domain/schemas/subscriptions.js';
 import { signedIn, staff } from '../auth/access.js';
 import { wholeList } from '../http/lists.js';
 import { dateIn } from '../localTime.js';
@@ -30,6 +34,11 @@ export const subscriptionRoutes = [
     handle: uploadReceipt,
   },
   { route: 'GET /receipts', access: staff, query: receiptPageSchema, handle: listPendingReceipts },
-  { route: 'GET /receipts/:id/image', access: signedIn, contentType: 'image/jpeg', handle: readReceiptImage },
+  {
+    route: 'GET /receipts/:id/image',
+    access: signedIn,
+    contentType: 'image/jpeg',
+    handle: readReceiptImage,
+  },
   { route: 'PATCH /receipts/:id', access: staff, body: reviewSchema, handle: reviewReceipt },
 ];

@@ -36,7 +36,18 @@ export const subscribe = ({ user, body }, { pool, clock }) =>
       `INSERT INTO subscriptions (id, user_id, line_id, plan_id, pickup_stop_id, drop_stop_id,
          quoted_price, quoted_currency, quoted_days, created_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
-      [id, user.id, lineId, planId, pickupStopId, dropStopId, price, currency, durationDays, clock.now()]
+      [
+        id,
+        user.id,
+        lineId,
+        planId,
+        pickupStopId,
+        dropStopId,
+        price,
+        currency,
+        durationDays,
+        clock.now(),
+      ]
     );
     return readSubscription(db, { id, userId: user.id, today });
   });

@@ -62,7 +62,9 @@ test('refuses random bytes in the form of a pass', () => {
 });
 
 test('refuses whatever else a camera may read', () => {
-  const asLongAsAPass = fc.string({ unit: 'binary' }).map((text) => `M1:${text}`.padEnd(TOKEN.length, ':'));
+  const asLongAsAPass = fc
+    .string({ unit: 'binary' })
+    .map((text) => `M1:${text}`.padEnd(TOKEN.length, ':'));
 
   fc.assert(
     fc.property(fc.oneof(fc.anything(), asLongAsAPass), (token) => {

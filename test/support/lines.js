@@ -30,7 +30,8 @@ export const newLine = async ({
   const { id } = await admin.call('POST /admin/lines', form);
 
   const addedStops = [];
-  for (const stop of stops) addedStops.push(await admin.call(`POST /admin/lines/${id}/stops`, stop));
+  for (const stop of stops)
+    addedStops.push(await admin.call(`POST /admin/lines/${id}/stops`, stop));
   const plan = await admin.call(`POST /admin/lines/${id}/plans`, MONTHLY_PLAN);
 
   const line = await admin.call(`GET /lines/${id}`);

@@ -37,7 +37,10 @@ test('marks who has boarded', async () => {
 
   const { items } = await rosterOf(trip);
 
-  expect(items).toMatchObject([{ name: 'Omar', boardedAt }, { name: 'Salma', boardedAt: null }]);
+  expect(items).toMatchObject([
+    { name: 'Omar', boardedAt },
+    { name: 'Salma', boardedAt: null },
+  ]);
 });
 
 test('holds all that a phone needs to board a pass offline', async () => {

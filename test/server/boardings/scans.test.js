@@ -2,7 +2,14 @@ import { signPass } from '../../../domain/pass.js';
 import { at, clock } from '../../support/clock.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
 import { setUpServer } from '../../support/server.js';
-import { newScan, pay, scanPass, sendScans, subscribedRider, unpaidRider } from '../../support/subscriptions.js';
+import {
+  newScan,
+  pay,
+  scanPass,
+  sendScans,
+  subscribedRider,
+  unpaidRider,
+} from '../../support/subscriptions.js';
 import { newTrip, runningTrip } from '../../support/trips.js';
 
 setUpServer();
@@ -105,7 +112,9 @@ test('refuses a pass signed with another key', async () => {
 
 test("refuses a scan by another line's supervisor", async () => {
   const rider = await subscribedRider({ line });
-  const supervisor = await newSupervisor({ line: await newLine({ organization: line.organization }) });
+  const supervisor = await newSupervisor({
+    line: await newLine({ organization: line.organization }),
+  });
 
   const scan = await scanPass({ ...trip, supervisor }, rider.passToken);
 

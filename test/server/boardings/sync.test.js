@@ -16,7 +16,8 @@ beforeEach(async () => {
   clock.set(at('07:10'));
 });
 
-const queuedScan = (fields) => newScan(trip, { passToken: rider.passToken, offline: true, ...fields });
+const queuedScan = (fields) =>
+  newScan(trip, { passToken: rider.passToken, offline: true, ...fields });
 
 const sync = async (scans) => (await sendScans(trip, scans)).map(({ result }) => result);
 
@@ -49,7 +50,9 @@ test('lets the first scan to arrive win over one made earlier', async () => {
 });
 
 test('makes one boarding of fifty parallel scans', async () => {
-  const scans = await Promise.all(Array.from({ length: 50 }, () => scanPass(trip, rider.passToken)));
+  const scans = await Promise.all(
+    Array.from({ length: 50 }, () => scanPass(trip, rider.passToken))
+  );
 
   expect(scans.filter((scan) => scan.result === 'already_boarded')).toHaveLength(49);
   expect(await storedBoardings()).toHaveLength(1);

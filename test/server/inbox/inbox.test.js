@@ -16,7 +16,11 @@ beforeEach(async () => {
 const sendAlert = (title, details) =>
   inTransaction(server.pool, (db) => {
     const text = { ar: 'تنبيه', en: title };
-    return server.services.pushGateway.send([rider.id], text, text, { db, kind: 'notice', ...details });
+    return server.services.pushGateway.send([rider.id], text, text, {
+      db,
+      kind: 'notice',
+      ...details,
+    });
   });
 
 const titlesIn = ({ items }) => items.map((item) => item.title);

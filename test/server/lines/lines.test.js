@@ -55,7 +55,10 @@ test('lists their own lines for a supervisor, and all for an admin', async () =>
   const supervisor = await newSupervisor({ line: await newLine({ organization, name: 'Haram' }) });
 
   expect(namesIn(await supervisor.call('GET /lines/supervised'))).toEqual(['Haram']);
-  expect(namesIn(await organization.admin.call('GET /lines/supervised'))).toEqual(['Maadi', 'Haram']);
+  expect(namesIn(await organization.admin.call('GET /lines/supervised'))).toEqual([
+    'Maadi',
+    'Haram',
+  ]);
 });
 
 test('gives lines added together the next numbers and colours of their own', async () => {

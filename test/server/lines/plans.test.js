@@ -17,7 +17,10 @@ test('lists the shortest plan first', async () => {
 test('answers an id sent again with the first plan', async () => {
   const { id, plan, organization } = await newLine();
 
-  const again = await organization.admin.call(`POST /admin/lines/${id}/plans`, { ...plan, price: 1 });
+  const again = await organization.admin.call(`POST /admin/lines/${id}/plans`, {
+    ...plan,
+    price: 1,
+  });
 
   expect(again).toEqual(plan);
 });
@@ -25,7 +28,9 @@ test('answers an id sent again with the first plan', async () => {
 test('takes a new price typed in Arabic digits', async () => {
   const { plan, organization } = await newLine();
 
-  const changed = await organization.admin.call(`PATCH /admin/plans/${plan.id}`, { price: '١٬٥٠٠٫٥٠' });
+  const changed = await organization.admin.call(`PATCH /admin/plans/${plan.id}`, {
+    price: '١٬٥٠٠٫٥٠',
+  });
 
   expect(changed).toEqual({ ...plan, price: 1500.5 });
 });

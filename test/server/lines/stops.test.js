@@ -45,7 +45,9 @@ test('refuses a new stop that is due before the last', async () => {
 });
 
 test('refuses the stops past the limit', async () => {
-  const replies = await Promise.all(Array.from({ length: MAX_STOPS_PER_LINE }, () => addStop(STOP_E)));
+  const replies = await Promise.all(
+    Array.from({ length: MAX_STOPS_PER_LINE }, () => addStop(STOP_E))
+  );
 
   const refused = replies.filter(({ body }) => body.code === 'too_many_stops');
   expect(refused).toHaveLength(line.stops.length);
@@ -58,7 +60,9 @@ test('changes only the fields that are sent', async () => {
 });
 
 test('does not let a stop become due after the next one', async () => {
-  const { body } = await admin.attempt(`PATCH /admin/stops/${idOf('B')}`, { scheduledOffsetMin: 11 });
+  const { body } = await admin.attempt(`PATCH /admin/stops/${idOf('B')}`, {
+    scheduledOffsetMin: 11,
+  });
 
   expect(body.code).toBe('offsets_fall');
   expect(await timetable()).toContain('2. B +5');

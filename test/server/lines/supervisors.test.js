@@ -27,7 +27,9 @@ test('lists a rider appointed twice as one supervisor', async () => {
   await appoint(rider, line);
 
   const { items } = await organization.admin.call(`GET /admin/lines/${line.id}/supervisors`);
-  expect(items).toEqual([{ id: rider.id, name: rider.name, phone: rider.phone, role: 'supervisor' }]);
+  expect(items).toEqual([
+    { id: rider.id, name: rider.name, phone: rider.phone, role: 'supervisor' },
+  ]);
 });
 
 test('refuses a phone with the wrong account code', async () => {

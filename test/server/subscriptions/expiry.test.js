@@ -2,7 +2,13 @@ import { at, clock } from '../../support/clock.js';
 import { newLine } from '../../support/lines.js';
 import { newOrganization } from '../../support/people.js';
 import { runJobs, setUpServer } from '../../support/server.js';
-import { pay, subscribe, subscribedRider, subscriptionOf, uploadReceipt } from '../../support/subscriptions.js';
+import {
+  pay,
+  subscribe,
+  subscribedRider,
+  subscriptionOf,
+  uploadReceipt,
+} from '../../support/subscriptions.js';
 
 setUpServer();
 
@@ -47,7 +53,10 @@ test('tells of an expiry once, though the job runs late and twice at once', asyn
 
 test("waits for each organization's own midnight", async () => {
   const organization = await newOrganization({ timeZone: 'Europe/London' });
-  const inLondon = await subscribedRider({ line: await newLine({ organization }), endAt: '2027-02-07' });
+  const inLondon = await subscribedRider({
+    line: await newLine({ organization }),
+    endAt: '2027-02-07',
+  });
   const inCairo = await subscribedRider({ endAt: '2027-02-07' });
 
   await runJobsOn('2027-02-08');

@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { newLine } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
 import { setUpServer } from '../../support/server.js';
-import { attemptUpload, pendingReceipt, subscriptionForm, subscriptionOf, unpaidRider } from '../../support/subscriptions.js';
+import {
+  attemptUpload,
+  pendingReceipt,
+  subscriptionForm,
+  subscriptionOf,
+  unpaidRider,
+} from '../../support/subscriptions.js';
 
 setUpServer();
 
@@ -18,7 +24,9 @@ test('makes one subscription of fifty parallel requests', async () => {
   const line = await newLine();
   const rider = await newRider({ organization: line.organization });
 
-  const statuses = await statusesOfFifty(() => rider.attempt('POST /subscriptions', subscriptionForm(line)));
+  const statuses = await statusesOfFifty(() =>
+    rider.attempt('POST /subscriptions', subscriptionForm(line))
+  );
 
   expect(statuses).toEqual(ONE_ACCEPTED);
   expect((await rider.call('GET /subscriptions')).items).toHaveLength(1);

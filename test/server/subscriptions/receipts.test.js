@@ -5,7 +5,15 @@ import { RATES } from '../../../server/http/createRateLimits.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
 import { server, setUpServer } from '../../support/server.js';
-import { approve, attemptUpload, blankPhoto, pendingReceipt, subscriptionOf, unpaidRider, uploadReceipt } from '../../support/subscriptions.js';
+import {
+  approve,
+  attemptUpload,
+  blankPhoto,
+  pendingReceipt,
+  subscriptionOf,
+  unpaidRider,
+  uploadReceipt,
+} from '../../support/subscriptions.js';
 
 setUpServer();
 
@@ -36,7 +44,10 @@ const storedCopyOf = async (image) => {
 test('puts the subscription under review', async () => {
   const receipt = await uploadReceipt(rider);
 
-  expect(await subscriptionOf(rider)).toMatchObject({ status: 'pending_review', receipts: [receipt] });
+  expect(await subscriptionOf(rider)).toMatchObject({
+    status: 'pending_review',
+    receipts: [receipt],
+  });
 });
 
 test('reads an amount and a reference typed in Arabic digits', async () => {
@@ -80,7 +91,9 @@ test('turns a photo upright as its EXIF says', async () => {
 });
 
 test('drops where a photo was taken', async () => {
-  const located = blankPhoto().withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '30/1 2/1 0/1' } });
+  const located = blankPhoto().withExif({
+    IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '30/1 2/1 0/1' },
+  });
 
   const stored = await storedCopyOf(await located.jpeg().toBuffer());
 
@@ -97,8 +110,14 @@ test.each([
   ['a PDF', () => Buffer.from('%PDF-1.7')],
   ['an empty file', () => Buffer.alloc(0)],
   ['a drawing', () => Buffer.from('<svg width="60" height="80"></svg>')],
-  ['a photo cut short', async () => (await blankPhoto({ width: 600 }).jpeg().toBuffer()).subarray(0, -100)],
-  ['a small file of too many pixels', () => blankPhoto({ width: 5100, height: 5100 }).jpeg().toBuffer()],
+  [
+    'a photo cut short',
+    async () => (await blankPhoto({ width: 600 }).jpeg().toBuffer()).subarray(0, -100),
+  ],
+  [
+    'a small file of too many pixels',
+    () => blankPhoto({ width: 5100, height: 5100 }).jpeg().toBuffer(),
+  ],
 ])('refuses %s', async (_, makeImage) => {
   const { body } = await attemptUpload(rider, { image: await makeImage() });
 
@@ -154,7 +173,10 @@ test("shows a photo to the line's supervisor", async () => {
 
 test.each([
   ['another rider', (organization) => newRider({ organization })],
-  ["another line's supervisor", async (organization) => newSupervisor({ line: await newLine({ organization }) })],
+  [
+    "another line's supervisor",
+    async (organization) => newSupervisor({ line: await newLine({ organization }) }),
+  ],
 ])('keeps a photo from %s', async (_, newPerson) => {
   const receipt = await uploadReceipt(rider);
   const person = await newPerson(rider.line.organization);

@@ -1,6 +1,15 @@
 import { at, clock } from '../../support/clock.js';
 import { setUpServer } from '../../support/server.js';
-import { approve, attemptUpload, pay, reject, subscribedRider, subscriptionOf, unpaidRider, uploadReceipt } from '../../support/subscriptions.js';
+import {
+  approve,
+  attemptUpload,
+  pay,
+  reject,
+  subscribedRider,
+  subscriptionOf,
+  unpaidRider,
+  uploadReceipt,
+} from '../../support/subscriptions.js';
 
 setUpServer();
 
@@ -59,7 +68,9 @@ test('starts a lapsed subscription again from today', async () => {
 
 test('takes no renewal on an inactive line', async () => {
   const rider = await subscribedRider();
-  await rider.line.organization.admin.call(`PATCH /admin/lines/${rider.line.id}`, { active: false });
+  await rider.line.organization.admin.call(`PATCH /admin/lines/${rider.line.id}`, {
+    active: false,
+  });
 
   const { body } = await attemptUpload(rider);
 
@@ -81,7 +92,10 @@ test('asks the current price for a renewal', async () => {
 
   await changePlan(rider.line, { price: 750 });
 
-  expect(await subscriptionOf(rider)).toMatchObject({ amountDue: 750, receipts: [{ amountDue: 600 }] });
+  expect(await subscriptionOf(rider)).toMatchObject({
+    amountDue: 750,
+    receipts: [{ amountDue: 600 }],
+  });
 });
 
 test('keeps the duration from when a renewal was asked for', async () => {

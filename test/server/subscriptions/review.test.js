@@ -2,7 +2,14 @@ import { passPublicKey, readPass } from '../../../domain/pass.js';
 import { at, clock } from '../../support/clock.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
 import { SECRETS, setUpServer } from '../../support/server.js';
-import { approve, pendingReceipt, reject, subscribedRider, subscriptionOf, uploadReceipt } from '../../support/subscriptions.js';
+import {
+  approve,
+  pendingReceipt,
+  reject,
+  subscribedRider,
+  subscriptionOf,
+  uploadReceipt,
+} from '../../support/subscriptions.js';
 
 setUpServer();
 
@@ -29,7 +36,11 @@ test("activates a subscription from the organization's today for the plan's days
 
   await approve(receipt.line, receipt);
 
-  expect(await subscriptionOf(receipt.rider)).toMatchObject({ status: 'active', startAt: '2027-02-08', endAt: '2027-03-10' });
+  expect(await subscriptionOf(receipt.rider)).toMatchObject({
+    status: 'active',
+    startAt: '2027-02-08',
+    endAt: '2027-03-10',
+  });
 });
 
 test('issues a signed pass on approval', async () => {
@@ -48,7 +59,11 @@ test.each([
 
   const { items } = await rider.call('GET /inbox');
 
-  const data = { subscriptionId: rider.subscription.id, lineId: rider.line.id, endAt: '2027-03-09' };
+  const data = {
+    subscriptionId: rider.subscription.id,
+    lineId: rider.line.id,
+    endAt: '2027-03-09',
+  };
   expect(items).toMatchObject([{ kind: 'subscription_activated', body, data }]);
 });
 
@@ -69,7 +84,9 @@ test('alerts the rider to a rejection', async () => {
   await reject(receipt.line, receipt, 'Wrong amount');
 
   const { items } = await receipt.rider.call('GET /inbox');
-  expect(items).toMatchObject([{ kind: 'receipt_rejected', body: expect.stringContaining('Wrong amount') }]);
+  expect(items).toMatchObject([
+    { kind: 'receipt_rejected', body: expect.stringContaining('Wrong amount') },
+  ]);
 });
 
 test('needs a reason to reject', async () => {

@@ -1,7 +1,15 @@
 import { newLine } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
 import { setUpServer } from '../../support/server.js';
-import { attemptUpload, pendingReceipt, reject, subscribe, subscribedRider, subscriptionForm, unpaidRider } from '../../support/subscriptions.js';
+import {
+  attemptUpload,
+  pendingReceipt,
+  reject,
+  subscribe,
+  subscribedRider,
+  subscriptionForm,
+  unpaidRider,
+} from '../../support/subscriptions.js';
 
 setUpServer();
 
