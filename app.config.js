@@ -1,5 +1,5 @@
 import { blockedPermissions } from './config/blockedPermissions.js';
-import { locales } from './config/locales.js';
+import { locales, permissionTexts } from './config/locales.js';
 import { readSettings } from './config/readSettings.js';
 
 const APP_ID = 'app.mahatta';
@@ -67,7 +67,7 @@ export default function appConfig() {
     ios: {
       bundleIdentifier: APP_ID,
       infoPlist: {
-        ...locales.en.ios,
+        ...permissionTexts.en,
         CFBundleAllowMixedLocalizations: true,
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
