@@ -9,18 +9,19 @@ import SignInStack from './screens/auth/SignInStack';
 import FingerprintOffer from './screens/auth/components/FingerprintOffer';
 import UnderLock from './screens/auth/components/UnderLock';
 import { useConnectionWatch } from './state/connection';
-import { hasSessionAtom } from './state/session';
+import { hasSessionAtom, signInCountAtom } from './state/session';
 import { useSensorWatch } from './state/signIn/sensor';
 import { isLockedAtom, userIdAtom } from './state/user';
 
 const Main = () => {
   const userId = useAtomValue(userIdAtom);
   const hasSession = useAtomValue(hasSessionAtom);
+  const signInCount = useAtomValue(signInCountAtom);
   const isLocked = useAtomValue(isLockedAtom);
   useConnectionWatch();
   useSensorWatch();
 
-  // The key gives each account its own cache and its own screens.
+  // The keys give each account its own cache and screens, and each session its own socket.
   return (
     <>
       <StatusBar style="dark" />
@@ -28,7 +29,7 @@ const Main = () => {
         <UnderLock key={userId} isLocked={isLocked}>
           <NavigationRoot userId={userId}>
             <ScreenStack />
-            <SignedInWork />
+            <SignedInWork key={signInCount} />
             <FingerprintOffer />
           </NavigationRoot>
         </UnderLock>

@@ -1,9 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useStore } from 'jotai';
 import { useState } from 'react';
 
-import { useDevice } from './device';
+import { deviceAtom } from './device';
+import { userIdAtom } from './user';
 import { DAY, SECOND } from '../../domain/time';
 
 // A query sets `meta.savedFor` to stay on the phone for another length of time, or 0 for not at all.
@@ -15,6 +17,18 @@ const isWorthSaving = ({ state, meta }) =>
   Math.abs(Date.now() - state.dataUpdatedAt) < (meta?.savedFor ?? SAVED_FOR);
 
 export const cacheKeyOf = (userId) => `cache/${userId ?? 'signedOut'}`;
+
+// Writes are put off by up to a second, and a late one would bring back what sign-out removed.
+const storageFor = (store, userId) => {
+  const { storage } = store.get(deviceAtom);
+  const hasLeft = () => userId !== null && userId !== store.get(userIdAtom);
+  return {
+    ...storage,
+    setItem: async (key, value) => {
+      if (!hasLeft()) await storage.setItem(key, value);
+    },
+  };
+};
 
 const createCache = (storage, userId) => ({
   client: new QueryClient({
@@ -29,8 +43,8 @@ const createCache = (storage, userId) => ({
 
 /** Holds one account's server data, and keeps it on the phone for when there is no signal. */
 const AccountCache = ({ userId, children }) => {
-  const { storage } = useDevice();
-  const [cache] = useState(() => createCache(storage, userId));
+  const store = useStore();
+  const [cache] = useState(() => createCache(storageFor(store, userId), userId));
 
   return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
 };

@@ -4,9 +4,8 @@ import { atom, useSetAtom } from 'jotai';
 import { callApiAtom } from './api';
 import { languageAtom } from './language';
 import { keepUserAtom } from './session';
+import { DAYS_TO_ERASE } from '../../domain/schemas/account';
 import { addDaysTo, dateAt } from '../../domain/time';
-
-const DAYS_TO_ERASE = 30;
 
 export const changeAccountAtom = atom(null, async (get, set, change) => {
   await set(keepUserAtom, await set(callApiAtom, 'PATCH /account', change));

@@ -16,6 +16,9 @@ export const hasSessionAtom = atom((get) => get(tokensAtom) !== null);
 /** True once the server has refused to renew the session. `useSignOutOnRefusal` acts on it. */
 export const isRefusedAtom = atom(false);
 
+/** Goes up at each sign-in, also when a password replaces a locked account's session. */
+export const signInCountAtom = atom(0);
+
 const renewalAtom = atom(null);
 
 export const replaceTokensAtom = atom(null, (get, set, tokens) => {
@@ -42,6 +45,7 @@ export const openSessionAtom = atom(null, async (get, set, { user, ...tokens }) 
   set(replaceTokensAtom, tokens);
   set(userAtom, user);
   set(isLockedAtom, false);
+  set(signInCountAtom, (count) => count + 1);
   await Promise.all([
     set(rememberAtom, { user, isSignedIn: true }).catch((error) => set(showErrorAtom, error)),
     set(storeSessionAtom),

@@ -58,7 +58,7 @@ export default {
   notTurnedOn_face: 'تعذّر تفعيل بصمة الوجه. حاول مرة أخرى.',
 
   greeting: 'أهلًا بعودتك، {{name}}',
-  locked: 'التطبيق مقفل لحماية حسابك.',
+  locked: 'افتح قفل التطبيق للمتابعة.',
   prompt: 'تسجيل الدخول إلى محطة',
   useFingerprint: 'الدخول بالبصمة',
   useFingerprint_face: 'الدخول ببصمة الوجه',

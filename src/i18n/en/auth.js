@@ -50,7 +50,7 @@ export default {
   notTurnedOn_face: 'Face ID could not be set up, so it is still off. Try again.',
 
   greeting: 'Welcome back, {{name}}',
-  locked: 'Mahatta is locked to keep your account safe.',
+  locked: 'Unlock Mahatta to carry on.',
   prompt: 'Sign in to Mahatta',
   useFingerprint: 'Use fingerprint',
   useFingerprint_face: 'Use Face ID',

@@ -9,6 +9,7 @@ import StateMessage from '../../components/StateMessage';
 import { appStateAtom } from '../../state/foreground';
 import { useFingerprintSignIn } from '../../state/signIn/fingerprintSignIn';
 import { useUser } from '../../state/user';
+import { firstNameOf } from '../rider/names';
 
 const Lock = ({ navigation }) => {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ const Lock = ({ navigation }) => {
       }>
       <StateMessage
         icon="lock-outline"
-        title={t('auth.greeting', { name })}
+        title={t('auth.greeting', { name: firstNameOf(name) })}
         body={t('auth.locked')}
       />
     </Entrance>

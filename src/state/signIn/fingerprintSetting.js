@@ -7,7 +7,7 @@ import i18n from '../../i18n';
 import { callApiAtom } from '../api';
 import { deviceAtom } from '../device';
 import { savedForAccount } from '../saved';
-import { storeSessionAtom, tokensAtom, usableTokenAtom } from '../session';
+import { replaceTokensAtom, storeSessionAtom, tokensAtom, usableTokenAtom } from '../session';
 
 // It outlasts the credential, so that one lost while signed out can later be taken off the server.
 const issuedIdAtom = savedForAccount('issuedFingerprintId', null);
@@ -36,6 +36,18 @@ const guardCredential = async (get, set, { id, fingerprintCredential }) => {
   return {};
 };
 
+// The token that was stored unguarded works only once more, so a lost reply can't be retried.
+const spendOldToken = async (get, set, { fingerprintCredential }) => {
+  const tokens = get(tokensAtom);
+  if (!tokens) return;
+  try {
+    await set(usableTokenAtom, tokens.accessToken);
+  } catch {
+    const canUseCredential = get(fingerprintIdAtom) && get(tokensAtom) === tokens;
+    if (canUseCredential) set(replaceTokensAtom, { fingerprintCredential });
+  }
+};
+
 /** Makes the phone and the server agree when only one of them still has the credential. */
 export const reconcileFingerprintAtom = atom(null, async (get, set) => {
   const id = get(issuedIdAtom);
@@ -59,8 +71,7 @@ export const turnOnFingerprintAtom = atom(null, async (get, set, password) => {
     return await guardCredential(get, set, issued);
   } finally {
     if (!get(fingerprintIdAtom)) await set(reconcileFingerprintAtom);
-    // The token that was stored unguarded works once more. Spend it now, or else at the next refresh.
-    set(usableTokenAtom, get(tokensAtom)?.accessToken).catch(() => {});
+    spendOldToken(get, set, issued);
   }
 });
 

@@ -17,6 +17,7 @@ const native = {
   fetchNativeRelease: async () => ({ id: 'app.mahatta', version: '1.0.0', build: '1' }),
   fetchNativeSdkInfo: async () => null,
   fetchModules: async () => null,
+  disableNativeFramesTracking: () => {},
   addBreadcrumb: () => {},
   setContext: () => {},
 };

@@ -5,6 +5,7 @@ import { callApiAtom } from '../../../src/state/api';
 import { createStoreFor } from '../../../src/state/device';
 import { loadSavedValuesAtom, savedForAccount } from '../../../src/state/saved';
 import { isRefusedAtom } from '../../../src/state/session';
+import { turnOnFingerprintAtom } from '../../../src/state/signIn/fingerprintSetting';
 import { signInAtom } from '../../../src/state/signIn/password';
 import { restoreSessionAtom } from '../../../src/state/signIn/restore';
 import { checkSensorAtom } from '../../../src/state/signIn/sensor';
@@ -60,6 +61,20 @@ test('retries a refresh whose reply was lost, five minutes later', async () => {
 
   expect(await readLines(store)).toHaveProperty('items');
   expect(tokensSent(server)).toEqual(['a-refresh-token', 'a-refresh-token']);
+});
+
+test('survives a lost reply just after fingerprint is turned on', async () => {
+  const { store, server } = await startedWorld({ signedIn: false });
+  await store.set(signInAtom, LOGIN);
+  server.hang('POST /auth/refresh');
+  await store.set(turnOnFingerprintAtom, LOGIN.password);
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  server.answerAsUsual('POST /auth/refresh');
+
+  await readLines(store);
+
+  const { body } = server.requestsTo('POST /auth/refresh').at(-1);
+  expect(body).toEqual({ fingerprintCredential: 'a-fingerprint-credential' });
 });
 
 test('does not take a server error for a refusal', async () => {

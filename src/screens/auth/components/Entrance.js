@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -10,12 +11,22 @@ import { colors, radius, space } from '../../../styles/theme';
 /** The page that Welcome and Lock share: the masthead, a sheet, and a footer above the keyboard. */
 const Entrance = ({ footer, children }) => {
   const isFocused = useIsFocused();
+  const scroller = useRef(null);
+  const lastHeight = useRef(0);
+
+  // When the keyboard takes room, the masthead gives way and the fields stay in view.
+  const keepSheetInView = ({ nativeEvent: { layout } }) => {
+    if (layout.height < lastHeight.current) scroller.current?.scrollToEnd();
+    lastHeight.current = layout.height;
+  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {isFocused && <StatusBar style="light" />}
       <SafeAreaView edges={['top']} style={styles.top}>
         <ScrollView
+          ref={scroller}
+          onLayout={keepSheetInView}
           bounces={false}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled">

@@ -1,7 +1,10 @@
 import { useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
 
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import ActionButton from '../../../components/ActionButton';
+import Dialog from '../../../components/Dialog';
+import Note from '../../../components/Note';
 import { changeLanguageAtom } from '../../../state/language';
 
 /** Announces the reload in both languages. Each button is in the language that it leads to. */
@@ -9,17 +12,21 @@ const LanguageDialog = ({ onDismiss }) => {
   const { t, i18n } = useTranslation();
   const changeLanguage = useSetAtom(changeLanguageAtom);
   const otherLanguage = i18n.language === 'ar' ? 'en' : 'ar';
-  const inOther = { lng: otherLanguage };
 
   return (
-    <ConfirmDialog
+    <Dialog
       title={t('settings.switchLanguageTitle')}
-      body={`${t('settings.switchLanguageBody')}\n${t('settings.switchLanguageBody', inOther)}`}
-      label={t('settings.useThisLanguage', inOther)}
-      worksOffline
-      onConfirm={() => changeLanguage(otherLanguage)}
       onDismiss={onDismiss}
-    />
+      action={
+        <ActionButton
+          label={t('settings.useThisLanguage', { lng: otherLanguage })}
+          worksOffline
+          onPress={() => changeLanguage(otherLanguage)}
+        />
+      }>
+      <Text variant="bodyLarge">{t('settings.switchLanguageBody')}</Text>
+      <Note icon="translate" text={t('settings.switchLanguageBody', { lng: otherLanguage })} />
+    </Dialog>
   );
 };
 
