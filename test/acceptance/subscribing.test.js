@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { phoneOf } from './support/realPhone';
 import { choose, launch, press, select, type } from '../app/support/actions';
@@ -22,6 +22,9 @@ const fillReceipt = async ({ amount = '600', reference = 'TX-2002' } = {}) => {
   await type('Amount paid', amount);
   await type('Reference number', reference);
 };
+
+// The app goes on updating while the server is asked, which waitFor allows.
+const onServer = (rider) => waitFor(() => subscriptionOf(rider));
 
 describe('Governorate filter', () => {
   let organization;
@@ -73,7 +76,7 @@ describe('Subscribe and upload', () => {
     await press('Send receipt');
 
     expect(await screen.findByText('Pending review')).toBeOnTheScreen();
-    expect(await subscriptionOf(rider)).toMatchObject({
+    expect(await onServer(rider)).toMatchObject({
       status: 'pending_review',
       pickupStopName: 'B',
       receipts: [{ amount: 1500.5, reference: '771204' }],
@@ -91,7 +94,7 @@ describe('Subscribe and upload', () => {
     await press('Send receipt');
 
     expect(await screen.findByText('Receipt sent for review')).toBeOnTheScreen();
-    expect((await subscriptionOf(rider)).receipts).toHaveLength(1);
+    expect((await onServer(rider)).receipts).toHaveLength(1);
   });
 });
 
@@ -119,6 +122,6 @@ describe('Rejection and re-upload', () => {
     await press('Send receipt');
 
     expect(await screen.findByText('Pending review')).toBeOnTheScreen();
-    expect(await subscriptionOf(rider)).toMatchObject({ status: 'pending_review' });
+    expect(await onServer(rider)).toMatchObject({ status: 'pending_review' });
   });
 });

@@ -60,6 +60,7 @@ export default {
   subscribe: 'اشترك',
   mySubscription: 'اشتراكي',
 
+  subscribeTitle: 'اشتراك جديد',
   plan: 'الباقة',
   pickupStop: 'محطة الركوب',
   dropStop: 'محطة النزول',
@@ -77,6 +78,8 @@ export default {
   amountPaid: 'المبلغ المدفوع',
   reference: 'الرقم المرجعي',
   referenceHint: 'كما يظهر في الإيصال أو في رسالة التحويل.',
+  noRenewals: 'التجديد متوقف على هذا الخط حاليًا. اسأل المشرف قبل أن تدفع.',
+  addPhotoFirst: 'أضف صورة الإيصال أولًا.',
   sendReceipt: 'إرسال الإيصال',
   receiptSent: 'أُرسل الإيصال للمراجعة',
   keptAsDraft: 'حُفظ كمسودة. أرسله عند عودة الاتصال.',

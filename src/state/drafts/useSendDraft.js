@@ -21,7 +21,7 @@ export const useSendDraft = (subscriptionId) => {
     body.append('image', await photos.partOf(draft.photo));
 
     const receipt = await write(`POST /subscriptions/${subscriptionId}/receipt`, body);
-    await removeDraft(subscriptionId);
     listReceipt(receipt);
+    await removeDraft(subscriptionId);
   };
 };

@@ -7,6 +7,7 @@ import { aSubscription, BADGE, idNumber } from '../../../dev/fakeServer/records'
 import { PASS_SIGNING_KEY } from '../../../dev/fakeServer/usualAnswers';
 import { signPass } from '../../../domain/pass';
 import { DAY, SECOND } from '../../../domain/time';
+import { worldWithFingerprint } from '../signIn/support';
 import { leaveApp, press, restart, returnToApp } from '../support/actions';
 import { loseSignal, passTime } from '../support/fakeWorld';
 
@@ -135,6 +136,18 @@ describe('brightness', () => {
     const { phone } = await openPass();
 
     await act(async () => phone.system.setAppState(state));
+
+    expect(phone.brightness.isRaised).toBe(false);
+  });
+
+  test('stays restored while the lock covers the pass', async () => {
+    const { phone } = await worldWithFingerprint();
+    await press('Boarding pass');
+    await leaveApp(phone);
+    jest.setSystemTime(Date.now() + DAY);
+    phone.biometrics.promptProblem = 'cancelled';
+
+    await returnToApp(phone);
 
     expect(phone.brightness.isRaised).toBe(false);
   });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { homeWith, UNPAID } from './riderWorld';
-import { aReceipt, aUser, listOf } from '../../../dev/fakeServer/records';
+import { aLine, aReceipt, aSubscription, aUser, listOf } from '../../../dev/fakeServer/records';
 import { SECOND } from '../../../domain/time';
-import { press, restart, type } from '../support/actions';
+import { press, restart, signInWithPassword, type } from '../support/actions';
 import { loseSignal, passTime } from '../support/fakeWorld';
+import { signOut } from '../support/signInActions';
 
 const UPLOAD = 'POST /subscriptions/:id/receipt';
 
@@ -54,8 +55,17 @@ describe('Upload receipt', () => {
 
     await press('Send receipt');
 
-    expect(screen.getByText('This is required.')).toBeOnTheScreen();
+    expect(screen.getByText('Add a photo of the receipt first.')).toBeOnTheScreen();
     expect(server.requestsTo(UPLOAD)).toEqual([]);
+  });
+
+  test('warns before a renewal is paid on a line that takes none', async () => {
+    const answers = { 'GET /lines/:id': aLine({ active: false }) };
+    await homeWith([aSubscription({ endAt: '2027-02-08' })], { answers });
+
+    await press('Renew');
+
+    expect(await screen.findByText(/This line is not taking renewals/)).toBeOnTheScreen();
   });
 
   test('offers Settings when the camera is denied', async () => {
@@ -100,6 +110,18 @@ describe('a draft', () => {
     expect(screen.getByLabelText('Amount paid')).toHaveDisplayValue('850');
     expect(screen.getByLabelText('Reference number')).toHaveDisplayValue('771204');
     expect(screen.getByLabelText('Receipt photo')).toBeOnTheScreen();
+  });
+
+  test('waits for its rider through a sign-out', async () => {
+    const { server } = await openUpload();
+    await type('Reference number', '771204');
+    await press('Back');
+    await signOut();
+
+    await signInWithPassword(server.user);
+    await press('Not now');
+
+    expect(await screen.findByText(/Your receipt has not been sent/)).toBeOnTheScreen();
   });
 
   test('can be written with no signal, but not sent', async () => {

@@ -7,7 +7,6 @@ import InboxButton from '../../../components/InboxButton';
 import Loaded from '../../../components/Loaded';
 import NotificationBanner from '../../../components/NotificationBanner';
 import Screen from '../../../components/Screen';
-import { useDraftUpkeep } from '../../../state/drafts/useDraftUpkeep';
 import { useSubscriptions } from '../../../state/subscriptions';
 import { useUser } from '../../../state/user';
 import { firstNameOf } from '../names';
@@ -16,7 +15,6 @@ const Home = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useUser();
   const subscriptionsQuery = useSubscriptions();
-  useDraftUpkeep();
 
   const actions = (
     <>

@@ -26,7 +26,7 @@ const Subscribe = ({ route }) => {
 
   return (
     <Screen
-      title={t('rider.subscribe')}
+      title={t('rider.subscribeTitle')}
       footer={<Submit form={form} label={t('rider.continueToPayment')} />}>
       <Loaded queries={queries}>
         {(line, stops, plans) => (

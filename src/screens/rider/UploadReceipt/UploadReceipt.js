@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import NothingToSend from './components/NothingToSend';
 import ReceiptForm from './components/ReceiptForm';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
 import { takesReceipt } from '../../../state/subscriptionRules';
 import { useSubscription } from '../../../state/subscriptions';
-import SeeSubscriptions from '../components/SeeSubscriptions';
-
-const whyNoReceipt = (subscription) => {
-  if (!subscription) return 'not_found';
-  return subscription.status === 'cancelled' ? 'subscription_cancelled' : 'receipt_pending';
-};
 
 const UploadReceipt = ({ route }) => {
   const { t } = useTranslation();
@@ -22,12 +17,7 @@ const UploadReceipt = ({ route }) => {
   return (
     <Screen title={t('rider.uploadReceipt')}>
       <Loaded queries={[query]}>
-        {(subscription) => (
-          <SeeSubscriptions
-            icon="receipt-text-outline"
-            title={t(`errors.${whyNoReceipt(subscription)}`)}
-          />
-        )}
+        {(subscription) => <NothingToSend subscription={subscription} />}
       </Loaded>
     </Screen>
   );

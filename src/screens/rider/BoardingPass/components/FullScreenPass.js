@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,18 +13,19 @@ import { useToday } from '../../../../state/subscriptions';
 import common from '../../../../styles/common';
 import { colors, space } from '../../../../styles/theme';
 import { useFullBrightness } from '../useFullBrightness';
+import { useIsOnShow } from '../useIsOnShow';
 
 /** The code shows past its date too: it still boards after a renewal that this phone hasn't heard of. */
 const FullScreenPass = ({ subscription }) => {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
+  const isOnShow = useIsOnShow();
   const isValid = !hasEnded(subscription, useToday());
   const groundColor = isValid ? colors.teal : colors.mutedText;
-  useFullBrightness();
+  useFullBrightness(isOnShow);
 
   return (
     <SafeAreaView style={[common.fill, { backgroundColor: groundColor }]}>
-      {isFocused && <StatusBar style="light" />}
+      {isOnShow && <StatusBar style="light" />}
       <TitlePill title={t('rider.boardingPass')} />
       <ScrollView contentContainerStyle={styles.content}>
         {!isValid && (

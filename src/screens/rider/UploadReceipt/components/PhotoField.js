@@ -19,14 +19,14 @@ const SOURCE_ICONS = { camera: 'camera-outline', gallery: 'image-outline' };
 const PhotoField = ({ form, subscriptionId }) => {
   const { t } = useTranslation();
   const { photos } = useDevice();
-  const photo = useDraft(subscriptionId)?.photo;
+  const photo = useDraft(subscriptionId)?.photo ?? null;
   const pickPhoto = useSetAtom(pickDraftPhotoAtom);
   const [problem, setProblem] = useState(null);
   const { field, fieldState } = useController({ control: form.control, name: 'photo' });
 
   // The photo goes straight to the draft. The form follows, only to refuse a receipt without one.
   useEffect(() => {
-    if (photo && photo !== field.value) field.onChange(photo);
+    if (photo !== field.value) field.onChange(photo);
   }, [photo, field]);
 
   const pick = (source) => {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import AmountDue from './AmountDue';
+import BeforePaying from './BeforePaying';
 import DeleteDraft from './DeleteDraft';
 import DraftField from './DraftField';
 import PhotoField from './PhotoField';
 import SendReceipt from './SendReceipt';
 import { receiptSchema } from '../../../../../domain/schemas/subscriptions';
-import Note from '../../../../components/Note';
 import Screen from '../../../../components/Screen';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { useDraft } from '../../../../state/drafts/drafts';
@@ -21,8 +21,7 @@ const ReceiptForm = ({ subscription }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const { id, amountDue, receipts } = subscription;
-  const reason = receipts[0]?.reason;
+  const { id, amountDue } = subscription;
   const draft = useDraft(id);
   const sendDraft = useSendDraft(id);
 
@@ -41,7 +40,7 @@ const ReceiptForm = ({ subscription }) => {
       title={t('rider.uploadReceipt')}
       actions={draft && <DeleteDraft subscriptionId={id} disabled={form.formState.isSubmitting} />}
       footer={<SendReceipt form={form} hasDraft={Boolean(draft)} />}>
-      {reason && <Note tone="bad" text={t('rider.steps.reupload', { reason })} />}
+      <BeforePaying subscription={subscription} />
       <AmountDue subscription={subscription} />
       <PhotoField form={form} subscriptionId={id} />
       <DraftField

@@ -1,18 +1,26 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
 
-import Note from '../../../../components/Note';
 import Submit from '../../../../components/form/Submit';
 import { useIsOffline } from '../../../../state/connection';
+import common from '../../../../styles/common';
 
 /** The form's button. With no signal, word that the draft is safe takes the place of the error. */
 const SendReceipt = ({ form, hasDraft }) => {
   const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
   const waitsForSignal = useIsOffline() && hasDraft;
   const failure = waitsForSignal ? null : form.failure;
 
+  // The photo's own error can be out of sight while the keyboard is open.
   return (
     <>
-      {waitsForSignal && <Note icon="content-save-outline" text={t('rider.keptAsDraft')} />}
+      {(waitsForSignal || errors.photo) && (
+        <Text variant="bodyMedium" aria-live="polite" style={common.centered}>
+          {t(waitsForSignal ? 'rider.keptAsDraft' : 'rider.addPhotoFirst')}
+        </Text>
+      )}
       <Submit form={{ ...form, failure }} label={t('rider.sendReceipt')} />
     </>
   );
