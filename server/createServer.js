@@ -3,6 +3,7 @@ import http from 'node:http';
 import { Server as SocketServer } from 'socket.io';
 
 import { createTokens } from './auth/createTokens.js';
+import { createSidePool } from './database/createPool.js';
 import { createApp } from './http/createApp.js';
 import { createRateLimits } from './http/createRateLimits.js';
 import { createPushGateway } from './inbox/createPushGateway.js';
@@ -14,6 +15,9 @@ import { createBusAlerts } from './tracking/createBusAlerts.js';
 import { createLiveFeed } from './tracking/createLiveFeed.js';
 import { createRoadMemory } from './tracking/history.js';
 
+// Fixes have their own, so that a rush of other requests doesn't hold the buses up.
+const FIX_CONNECTIONS = 3;
+
 const createServices = ({ pool, clock, logger, whatsAppSender, tokenSecret, passSigningKey }) => {
   const io = new SocketServer({ serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
   const pushGateway = createPushGateway({ io, clock });
@@ -21,6 +25,7 @@ const createServices = ({ pool, clock, logger, whatsAppSender, tokenSecret, pass
   const roadOf = createRoadMemory(pool);
   return {
     pool,
+    fixPool: createSidePool({ pool, logger }, FIX_CONNECTIONS),
     clock,
     logger,
     whatsAppSender,
@@ -70,6 +75,7 @@ export const createServer = ({ trustProxy = false, ...options }) => {
       await link?.ready();
       await services.io.close();
       await link?.close();
+      await services.fixPool.end();
     },
   };
 };

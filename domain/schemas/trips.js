@@ -8,7 +8,7 @@ export const positionSchema = z.object({
   lng: field.longitude,
   ageMs: z.number('required').min(0, 'too_small').max(DAY, 'too_large'),
   accuracy: z.number('required').nullish(),
-  heading: z.number('required').nullish(),
+  heading: z.number('required').max(360, 'too_large').nullish(),
   speed: z.number('required').nullish(),
 });
 

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-import { SECOND } from '../../domain/time.js';
+import { MINUTE, SECOND } from '../../domain/time.js';
 
 const { DATE, INT8, NUMERIC, TIME } = pg.types.builtins;
 
@@ -15,6 +15,7 @@ export const createPool = (databaseUrl, logger, maxConnections = 10) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10 * SECOND,
+    idleTimeoutMillis: 5 * MINUTE,
     max: maxConnections,
     // Without it, a connection that only listens would never find out that it is dead.
     keepAlive: true,
@@ -30,3 +31,7 @@ export const createPool = (databaseUrl, logger, maxConnections = 10) => {
 
   return pool;
 };
+
+/** A few more connections to the same database, for work that must not queue behind the rest. */
+export const createSidePool = ({ pool, logger }, maxConnections) =>
+  createPool(pool.options.connectionString, logger, maxConnections);

@@ -2,7 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { once } from 'node:events';
 
 import { catchUp } from './catchUp.js';
-import { createPool } from '../database/createPool.js';
+import { createSidePool } from '../database/createPool.js';
 import { describeError } from '../logging.js';
 
 // One listens and one sends, so messages keep their order and a burst of them delays no request.
@@ -13,23 +13,25 @@ const LARGEST_NOTIFY_BYTES = 7900;
 /** Passes Socket.IO's messages between the servers that share the database. */
 export const linkServers = (services) => {
   const { io, logger } = services;
-  const pool = createPool(services.pool.options.connectionString, logger, CONNECTIONS);
+  const pool = createSidePool(services, CONNECTIONS);
   const logFailure = (error) =>
     logger.warn({ error: describeError(error) }, 'The link between servers failed');
   let listening = null;
 
-  // The adapter never gives back a connection that broke while it listened.
+  // The adapter releases its listening connection on closing, but not when the connection breaks.
   const connectListener = async () => {
     const client = await pool.connect();
-    const release = client.release;
-    client.once('error', release);
-    client.release = () => {
-      client.off('error', release);
-      release();
+    let release = client.release;
+    const releaseOnce = (error) => {
+      release?.(error);
+      release = null;
     };
+    client.release = releaseOnce;
+    client.once('error', releaseOnce);
     return client;
   };
 
+  // The connection drains when the adapter's LISTEN is answered.
   const awaitListening = async (connecting, wasCut) => {
     await once(await connecting, 'drain');
     if (wasCut) await catchUp(services);

@@ -16,13 +16,13 @@ const SAVE_PROGRESS = `
 
 /** The trip after the fix, or null if the fix did not move its bus. */
 const saveFix = async (sharing, fix, services) => {
-  const { pool, clock } = services;
-  const trip = await readSharedTrip(pool, sharing, clock.now());
+  const { fixPool, clock } = services;
+  const trip = await readSharedTrip(fixPool, sharing, clock.now());
   const progress = applyFix(trip.progress, fix, routeOf(trip));
   if (progress === trip.progress) return null;
 
   const hasMoved = progress.position?.at !== trip.progress.position?.at;
-  const { rowCount } = await pool.query({
+  const { rowCount } = await fixPool.query({
     name: 'save progress',
     text: SAVE_PROGRESS,
     values: [trip.id, trip.revision, progress, hasMoved, new Date(fix.at), fix.lat, fix.lng],
@@ -35,7 +35,7 @@ const saveFix = async (sharing, fix, services) => {
 
 export const takeFix = async ({ sharing, params, body }, services) => {
   if (params.id !== sharing.tripId) throw forbidden();
-  await services.rateLimits.callsByUser.spend(sharing.sessionId);
+  await services.rateLimits.callsByUser.spend(sharing.tripId);
 
   const { ageMs, ...reading } = body;
   const fix = { ...reading, at: services.clock.now().getTime() - Math.round(ageMs) };

@@ -36,7 +36,7 @@ const saveNotice = async (db, { user, body }, now) => {
   const { id = randomUUID(), lineId, tripId, text, newTime } = body;
   const { rowCount } = await db.query(
     `INSERT INTO notices (id, line_id, trip_id, text, new_time, created_by, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     VALUES ($1, $2, $3, $4, $5, (SELECT id FROM users WHERE id = $6 FOR KEY SHARE), $7)
      ON CONFLICT (id) DO NOTHING`,
     [id, lineId, tripId, text, newTime, user.id, now]
   );

@@ -36,7 +36,9 @@ export const startTrip = async (call, services) => {
     if (isOver(trip)) throw tripOver();
     if (trip.status === 'scheduled') await setOff(db, trip, services);
     await db.query(
-      'UPDATE trips SET shared_by = $2, sharing_id = $3, revision = revision + 1 WHERE id = $1',
+      `UPDATE trips SET sharing_id = $3, revision = revision + 1,
+         shared_by = (SELECT id FROM users WHERE id = $2 FOR KEY SHARE)
+       WHERE id = $1`,
       [trip.id, user.id, sharingId]
     );
     return holdTrip(db, trip.id, services.clock.now());

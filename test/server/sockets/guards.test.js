@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
 import { HOUR } from '../../../domain/time.js';
@@ -8,7 +8,8 @@ import { socketEvents } from '../../../server/sockets/socketEvents.js';
 import { clock } from '../../support/clock.js';
 import { newLine } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
-import { server, setUpServer, visitor } from '../../support/server.js';
+import { server, setUpServer } from '../../support/server.js';
+import { signOut } from '../../support/signIn.js';
 import { connect, connectWith, nextEvent } from '../../support/sockets.js';
 
 setUpServer();
@@ -21,9 +22,6 @@ const SIGNED_OUT = { data: { code: 'signed_out' } };
 
 const junk = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.uint8Array());
 
-const signOut = ({ session }) =>
-  visitor.call('POST /auth/logout', { refreshToken: session.refreshToken });
-
 test('refuses an expired access token', async () => {
   const { session } = await newRider();
 
@@ -35,7 +33,7 @@ test('refuses an expired access token', async () => {
 test('refuses the token of a session that has ended', async () => {
   const rider = await newRider();
 
-  await signOut(rider);
+  await signOut(rider.session);
 
   await expect(connect(rider)).rejects.toMatchObject(SIGNED_OUT);
 });
@@ -50,7 +48,7 @@ test('closes a socket when its session ends', async () => {
   const rider = await newRider();
   const closed = nextEvent(await connect(rider), 'disconnect');
 
-  await signOut(rider);
+  await signOut(rider.session);
 
   expect(await closed).toBe('io server disconnect');
 });
@@ -60,7 +58,7 @@ test('closes a socket whose session ended while it was being admitted', async ()
   const query = server.pool.query.bind(server.pool);
   jest.spyOn(server.pool, 'query').mockImplementationOnce(async (...statement) => {
     const sessions = await query(...statement);
-    await signOut(rider);
+    await signOut(rider.session);
     return sessions;
   });
 

@@ -4,8 +4,10 @@ import { SECOND } from '../../../domain/time.js';
 import { userRoom } from '../../../server/sockets/rooms.js';
 import { at, clock } from '../../support/clock.js';
 import { STOPS } from '../../support/lines.js';
+import { inParallel } from '../../support/parallel.js';
 import { newRider } from '../../support/people.js';
-import { serveDatabase, server, setUpServer, visitor } from '../../support/server.js';
+import { serveDatabase, server, setUpServer } from '../../support/server.js';
+import { signOut } from '../../support/signIn.js';
 import { connect, nextEvent, watching } from '../../support/sockets.js';
 import { subscribedRider } from '../../support/subscriptions.js';
 import { drive, liveTrip, runningTrip, sendFix } from '../../support/trips.js';
@@ -21,9 +23,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => other.stop());
-
-const signOut = ({ session }) =>
-  visitor.call('POST /auth/logout', { refreshToken: session.refreshToken });
 
 const cutDatabaseConnections = () =>
   queryServer('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1', [
@@ -52,7 +51,7 @@ test('closes the socket of a session that was ended on the other server', async 
   const rider = await newRider();
   const closed = nextEvent(await connect(rider, other), 'disconnect');
 
-  await signOut(rider);
+  await signOut(rider.session);
 
   expect(await closed).toBe('io server disconnect');
 });
@@ -73,14 +72,14 @@ test('ends on the newest fix when both servers take fixes together', async () =>
   await drive(trip, { '07:00': A });
   clock.set(at('07:10'));
   const phones = [server, other].map(({ url }) => createCaller(url, trip.sharingToken));
-  const send = (_, index) =>
+  const send = (index) =>
     phones[index % 2].call(`PUT /trips/${trip.id}/position`, {
       lat: C.lat - (19 - index) * 0.001,
       lng: C.lng,
       ageMs: (19 - index) * 30 * SECOND,
     });
 
-  await Promise.all(Array.from({ length: 20 }, send));
+  await inParallel(20, send);
 
   expect(await liveTrip(trip)).toMatchObject({ busLat: C.lat, atStopId: trip.line.stops[2].id });
 });

@@ -1,5 +1,6 @@
 import { at } from '../../support/clock.js';
 import { newLine, newSupervisor, STOPS } from '../../support/lines.js';
+import { inParallel } from '../../support/parallel.js';
 import { setUpServer } from '../../support/server.js';
 import { subscribedRider, unpaidRider } from '../../support/subscriptions.js';
 import {
@@ -55,9 +56,7 @@ test('alerts a rider once, however often the trip is started', async () => {
   const trip = await newTrip();
   const rider = await subscribedRider({ line: trip.line });
 
-  await Promise.all(
-    Array.from({ length: 50 }, () => startTrip(trip, trip.line.organization.admin))
-  );
+  await inParallel(50, () => startTrip(trip, trip.line.organization.admin));
 
   expect(await alertsOf(rider, 'trip_started')).toMatchObject([
     { body: 'The 07:00 trip has started.', expiresAt: at('07:10').toISOString() },

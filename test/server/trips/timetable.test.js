@@ -1,5 +1,6 @@
 import { at, clock, TODAY } from '../../support/clock.js';
 import { newLine } from '../../support/lines.js';
+import { inParallel } from '../../support/parallel.js';
 import { newOrganization } from '../../support/people.js';
 import { setUpServer } from '../../support/server.js';
 import { newTrip, postNewTime, runningTrip } from '../../support/trips.js';
@@ -29,7 +30,7 @@ test('makes a trip on each chosen weekday up to the end date', async () => {
 test('makes a term once when it is sent many times together', async () => {
   const line = await newLine();
 
-  const replies = await Promise.all(Array.from({ length: 50 }, () => addTrips(line, SUNDAYS)));
+  const replies = await inParallel(50, () => addTrips(line, SUNDAYS));
 
   expect(replies.flatMap(timesOf)).toHaveLength(3);
 });
