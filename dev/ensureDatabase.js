@@ -8,11 +8,13 @@ const NO_SUCH_DATABASE = '3D000';
 const EXAMPLE = 'postgres://USER:PASSWORD@127.0.0.1:5432/mahatta';
 
 const explain = (error, { host, port, user }) => {
+  const refused = (reason) =>
+    `PostgreSQL refused the login of "${user}" (${reason}): set DATABASE_URL, as in ${EXAMPLE}.`;
+
+  if (error instanceof pg.DatabaseError) return refused(error.message);
   // With no password to offer, pg gives up by itself before the server refuses.
-  const wasRefused = error instanceof pg.DatabaseError || error.message.startsWith('SASL');
-  return wasRefused
-    ? `PostgreSQL refused the login of "${user}" (${error.message}): set DATABASE_URL, as in ${EXAMPLE}.`
-    : `No PostgreSQL server answers at ${host}:${port}: start one, or set DATABASE_URL to yours.`;
+  if (error.message.startsWith('SASL')) return refused('it needs a password');
+  return `No PostgreSQL server answers at ${host}:${port}: start one, or set DATABASE_URL to yours.`;
 };
 
 const create = async ({ database }) => {
