@@ -28,18 +28,27 @@ export const createUser = async (db, user) => {
   return created.id;
 };
 
-// Named, so that each connection plans it once: every sign-in runs it.
+/** What `toUser` needs but for `biometric_enabled`, from `users` joined to `organizations`. */
+export const USER_COLUMNS = `
+  users.id, users.name, phone, role, rider_type, org_id, governorate_id, locale, account_code,
+  bus_alert_minutes, deletion_requested_at, created_at, time_zone,
+  json_build_object(
+    'id', org_id, 'name', organizations.name, 'type', type, 'paymentNote', payment_note
+  ) AS organization`;
+
+export const toUser = ({ timeZone, organization, ...user }, now) => ({
+  ...user,
+  organization: { ...organization, utcOffsetMinutes: utcOffsetIn(timeZone, now) },
+});
+
+// Named, so that each connection plans it once: every refresh runs it.
 const READ_USER = {
   name: 'read-user',
   text: `
-    SELECT users.id, users.name, phone, role, rider_type, org_id, governorate_id, locale,
-      account_code, bus_alert_minutes, deletion_requested_at, created_at, time_zone,
+    SELECT ${USER_COLUMNS},
       EXISTS (
         SELECT FROM fingerprints WHERE user_id = users.id AND expires_at > $2
-      ) AS biometric_enabled,
-      json_build_object(
-        'id', org_id, 'name', organizations.name, 'type', type, 'paymentNote', payment_note
-      ) AS organization
+      ) AS biometric_enabled
     FROM users JOIN organizations ON organizations.id = org_id
     WHERE users.id = $1`,
 };
@@ -47,10 +56,7 @@ const READ_USER = {
 export const readUser = async (db, userId, now) => {
   const row = await queryOne(db, READ_USER, [userId, now]);
   if (!row) throw signedOut();
-
-  const { timeZone, ...user } = row;
-  const utcOffsetMinutes = utcOffsetIn(timeZone, now);
-  return { ...user, organization: { ...user.organization, utcOffsetMinutes } };
+  return toUser(row, now);
 };
 
 export const changeUser = async ({ user, body }, { pool, clock }) => {

@@ -6,15 +6,15 @@ import { queryAll, queryOne } from '../database/query.js';
 import { signedOut } from '../http/Refusal.js';
 import { sessionRoom } from '../sockets/rooms.js';
 
+export const signAccessToken = (sessionId, { clock, tokens }) =>
+  tokens.sign('access', { sessionId }, after(clock.now(), ACCESS_TOKEN_LIFE));
+
 /** What the API calls a session, for a row of `sessions`. */
-export const sessionReply = async (session, refreshToken, { pool, clock, tokens }) => {
-  const now = clock.now();
-  const [accessToken, user] = await Promise.all([
-    tokens.sign('access', { sessionId: session.id }, after(now, ACCESS_TOKEN_LIFE)),
-    readUser(pool, session.userId, now),
-  ]);
-  return { accessToken, refreshToken, user };
-};
+export const sessionReply = async (session, refreshToken, services) => ({
+  accessToken: await signAccessToken(session.id, services),
+  refreshToken,
+  user: await readUser(services.pool, session.userId, services.clock.now()),
+});
 
 /** Deleting a session's row voids its tokens. This does the rest. */
 export const closeSockets = (io, endedSessions) => {

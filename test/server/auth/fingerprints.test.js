@@ -97,6 +97,15 @@ describe('a fingerprint credential', () => {
     expect(await isSignedIn(session)).toBe(true);
   });
 
+  test('gives the whole account', async () => {
+    const rider = await newRider();
+    const fingerprint = await turnOnFingerprint(rider);
+
+    const { user } = await signInByFingerprint(fingerprint);
+
+    expect(user).toEqual(await rider.call('GET /account'));
+  });
+
   test('starts a session that can be refreshed', async () => {
     const fingerprint = await turnOnFingerprint(await newRider());
 
