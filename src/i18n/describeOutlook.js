@@ -4,6 +4,7 @@ import { dateAt, DAY, daysBetween, HOUR, MINUTE, SECOND, timeAt } from '../../do
 import { arrivalOf, hasPosition, isTracked, leavesAt } from '../state/tracking/arrival';
 
 const ON_TIME_MINUTES = 1;
+const SAME_NIGHT = 3 * HOUR;
 const JUST_NOW = 3 * SECOND;
 const AGE_UNITS = Object.entries({ days: DAY, hours: HOUR, minutes: MINUTE, seconds: SECOND });
 
@@ -15,12 +16,12 @@ const describeAge = (age) => {
   return t(`tracking.ago.${unit}`, { count: Math.floor(age / length) });
 };
 
-/** "07:10" today, and with its day otherwise. */
+/** "07:10" for today or later tonight, and with its day otherwise. */
 export const describeMoment = (at, utcOffsetMinutes, now) => {
   const time = timeAt(at, utcOffsetMinutes);
   const date = dateAt(at, utcOffsetMinutes);
   const daysAhead = daysBetween(dateAt(now, utcOffsetMinutes), date);
-  if (daysAhead <= 0) return time;
+  if (daysAhead <= 0 || at - now <= SAME_NIGHT) return time;
   const day = daysAhead === 1 ? t('tracking.tomorrow') : formatDay(date);
   return t('tracking.dayAndTime', { day, time });
 };
@@ -50,10 +51,10 @@ const WORDS = {
   failed: () => ({ title: t('tracking.failed'), details: [t('tracking.failedHint')] }),
   offline: () => ({ title: t('tracking.offline'), details: [t('tracking.offlineHint')] }),
   noTrip: (outlook) => ({ title: t('tracking.noTrip'), details: [describeNext(outlook)] }),
-  timetable: ({ lead }) => ({
-    figure: lead.time,
+  timetable: ({ lead, isCurrent }) => ({
+    figure: t('tracking.due', { time: lead.time }),
     tag: { tone: 'warning', icon: 'calendar-clock', label: t('tracking.timetable') },
-    details: [t('tracking.timetableHint')],
+    details: [isCurrent && t('tracking.timetableHint')],
   }),
   overdue: ({ lead }) => ({
     title: t('tracking.overdue', { time: lead.trip.departAt }),

@@ -24,7 +24,7 @@ const lineWatcherAtom = atom((get) => {
   return socket && createLineWatcher(socket);
 });
 
-// A push from another time means that the phone's clock was changed. Any HTTP reply resets ours.
+// A message from another time means that the phone's clock was changed. An HTTP reply resets ours.
 const checkClockAtom = atom(null, (get, set, serverTime) => {
   if (Math.abs(serverNow(get) - Date.parse(serverTime)) > LONGEST_PUSH_DELAY) set(probeServerAtom);
 });
@@ -43,6 +43,7 @@ const usePushes = (lineId) => {
       onLine: (answer) => {
         queryClient.setQueryData(queryKey, (line) => withAnswer(line, answer));
         setIsPushed(true);
+        checkClock(answer.serverTime);
       },
       onTrip: (push) => {
         const line = queryClient.getQueryData(queryKey);

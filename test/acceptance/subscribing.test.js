@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { phoneOf } from './support/realPhone';
 import { choose, launch, press, select, type } from '../app/support/actions';
@@ -8,6 +8,11 @@ import { setUpServer } from '../support/server';
 import { pendingReceipt, reject, subscriptionOf, unpaidRider } from '../support/subscriptions';
 
 setUpServer();
+
+// A real server answers in its own time, so not every update can happen inside act().
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 const openAppInCairo = async (rider) => {
   const cairo = await governorateNamed('Cairo');
@@ -22,9 +27,6 @@ const fillReceipt = async ({ amount = '600', reference = 'TX-2002' } = {}) => {
   await type('Amount paid', amount);
   await type('Reference number', reference);
 };
-
-// The app goes on updating while the server is asked, which waitFor allows.
-const onServer = (rider) => waitFor(() => subscriptionOf(rider));
 
 describe('Governorate filter', () => {
   let organization;
@@ -76,7 +78,7 @@ describe('Subscribe and upload', () => {
     await press('Send receipt');
 
     expect(await screen.findByText('Pending review')).toBeOnTheScreen();
-    expect(await onServer(rider)).toMatchObject({
+    expect(await subscriptionOf(rider)).toMatchObject({
       status: 'pending_review',
       pickupStopName: 'B',
       receipts: [{ amount: 1500.5, reference: '771204' }],
@@ -94,7 +96,7 @@ describe('Subscribe and upload', () => {
     await press('Send receipt');
 
     expect(await screen.findByText('Receipt sent for review')).toBeOnTheScreen();
-    expect((await onServer(rider)).receipts).toHaveLength(1);
+    expect((await subscriptionOf(rider)).receipts).toHaveLength(1);
   });
 });
 
@@ -122,6 +124,6 @@ describe('Rejection and re-upload', () => {
     await press('Send receipt');
 
     expect(await screen.findByText('Pending review')).toBeOnTheScreen();
-    expect(await onServer(rider)).toMatchObject({ status: 'pending_review' });
+    expect(await subscriptionOf(rider)).toMatchObject({ status: 'pending_review' });
   });
 });

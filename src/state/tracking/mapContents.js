@@ -30,6 +30,7 @@ export const frameFor = ({ lead }, stop, stops) => {
 export const busesOf = ({ trips, now }) =>
   trips.filter(hasPosition).map((trip) => ({
     id: trip.id,
+    departAt: trip.departAt,
     ...placeOfBus(trip),
     heading: trip.heading,
     isStale: !isTracked(trip, now),

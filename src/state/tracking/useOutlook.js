@@ -23,7 +23,7 @@ export const useOutlook = (lineId, stopId) => {
   const hasFailed = line ? isError : errorUpdateCount > 0;
   const heardAt = line ? lastHeardAt(line) : 0;
   const isCurrent = !isOffline && (isPushed || now - heardAt <= CURRENT_FOR);
-  const needsRetry = !isCurrent && (isOffline || hasFailed);
+  const needsRetry = hasFailed && !isCurrent;
 
   const outlook = line
     ? outlookFor({ line, stopId, now, isCurrent })

@@ -37,6 +37,18 @@ describe('Lines', () => {
     expect(row).toHaveTextContent(/To campus · 4 stops.*EGP 900/);
   });
 
+  test('asks staff who have no governorate to choose one', async () => {
+    await homeWith([], { user: { role: 'supervisor', governorateId: null } });
+    await press('My rides');
+    await press('Lines');
+
+    await press('Choose a governorate');
+    await choose('Cairo');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: /Maadi/ })).toBeOnTheScreen();
+  });
+
   test('says when the governorate has no lines', async () => {
     await homeWith([], { answers: { 'GET /lines': listOf([]) } });
 

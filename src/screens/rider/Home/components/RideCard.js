@@ -11,6 +11,7 @@ import Journey from '../../components/Journey';
 import LineHeading from '../../components/LineHeading';
 import NextStep from '../../components/NextStep';
 import SubscriptionStatus from '../../components/SubscriptionStatus';
+import TrackBusButton from '../../components/TrackBusButton';
 
 /** An active subscription: its next bus, and the two things a rider opens at the stop. */
 const RideCard = ({ subscription }) => {
@@ -33,13 +34,7 @@ const RideCard = ({ subscription }) => {
             onPress={() => navigation.navigate('BoardingPass', { subscriptionId: id })}
             style={styles.button}
           />
-          <Button
-            kind="secondary"
-            icon="bus-marker"
-            label={t('rider.trackBus')}
-            onPress={() => navigation.navigate('TrackBus', { lineId })}
-            style={styles.button}
-          />
+          <TrackBusButton lineId={lineId} style={styles.button} />
         </View>
         <SubscriptionStatus subscription={subscription} />
         <NextStep subscription={subscription} />

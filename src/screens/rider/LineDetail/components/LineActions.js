@@ -7,6 +7,7 @@ import { useIsOffline } from '../../../../state/connection';
 import { isOpen } from '../../../../state/subscriptionRules';
 import { useSubscriptions } from '../../../../state/subscriptions';
 import common from '../../../../styles/common';
+import TrackBusButton from '../../components/TrackBusButton';
 
 const LineActions = ({ lineId, takesSubscriptions }) => {
   const { t } = useTranslation();
@@ -31,13 +32,7 @@ const LineActions = ({ lineId, takesSubscriptions }) => {
           style={styles.button}
         />
       )}
-      <Button
-        kind="secondary"
-        icon="bus-marker"
-        label={t('rider.trackBus')}
-        onPress={() => navigation.navigate('TrackBus', { lineId })}
-        style={styles.button}
-      />
+      <TrackBusButton lineId={lineId} style={styles.button} />
     </View>
   );
 };

@@ -17,7 +17,9 @@ const LiveLine = ({ line, stops, stopId, pillBottom, headerBottom }) => {
   const showsMap = useShowsMap();
   // Android's map loses track of markers that change while another screen covers it.
   const isUncovered = useIsFocused();
-  const [isOpen, setIsOpen] = useState(false);
+  // Until the rider says otherwise, the sheet is open only when the timetable is all there is.
+  const [wantsOpen, setWantsOpen] = useState(null);
+  const isOpen = wantsOpen ?? ['failed', 'offline'].includes(outlook.state);
   const [headHeight, measureHead] = useHeight();
 
   if (!showsMap) {
@@ -29,7 +31,7 @@ const LiveLine = ({ line, stops, stopId, pillBottom, headerBottom }) => {
     );
   }
 
-  const toggle = () => setIsOpen(!isOpen);
+  const toggle = () => setWantsOpen(!isOpen);
   return (
     <>
       {isUncovered && (
@@ -38,7 +40,7 @@ const LiveLine = ({ line, stops, stopId, pillBottom, headerBottom }) => {
       <Sheet
         top={pillBottom}
         isOpen={isOpen}
-        onOpenChange={setIsOpen}
+        onOpenChange={setWantsOpen}
         head={<StopSummary ride={ride} outlook={outlook} isOpen={isOpen} onToggle={toggle} />}
         headHeight={headHeight}
         onHeadLayout={measureHead}>

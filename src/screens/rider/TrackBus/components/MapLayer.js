@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import IconButton from '../../../../components/IconButton';
+import StaleLabels from './StaleLabels';
+import Button from '../../../../components/Button';
 import OfflineLabel from '../../../../components/OfflineLabel';
-import Tag from '../../../../components/Tag';
 import { useDevice } from '../../../../state/device';
 import { busesOf, frameFor } from '../../../../state/tracking/mapContents';
 import { colors, floatingShadow, radius, space } from '../../../../styles/theme';
@@ -44,16 +44,10 @@ const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
       />
       <View style={[styles.overlay, { top, bottom }]}>
         <OfflineLabel />
-        {buses.some(({ isStale }) => isStale) && (
-          <View aria-live="polite" style={styles.stale}>
-            <Tag tone="warning" icon="history" label={t('tracking.stale')} />
-          </View>
-        )}
+        <StaleLabels buses={buses} />
         {touchedAtStopId && (
           <View style={styles.recentre}>
-            <IconButton
-              icon="image-filter-center-focus"
-              iconColor={colors.teal}
+            <Button kind="text" icon="image-filter-center-focus"
               label={t('tracking.recentre')}
               onPress={() => setTouchedAtStopId(null)}
             />
@@ -64,13 +58,10 @@ const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
   );
 };
 
-const floating = { ...floatingShadow, borderRadius: radius.round, backgroundColor: colors.surface };
-
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
-  stale: { ...floating, alignSelf: 'center' },
   // High enough to leave the map's own credit in sight.
-  recentre: { ...floating, position: 'absolute', end: space.l, bottom: space.xxl },
+  recentre: { ...floatingShadow, position: 'absolute', end: space.l, bottom: space.xxl, borderRadius: radius.round, backgroundColor: colors.surface },
 });
 
 export default MapLayer;

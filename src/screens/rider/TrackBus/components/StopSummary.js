@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import ComingBuses from './ComingBuses';
 import RetryLive from './RetryLive';
+import TapArea from './TapArea';
 import BusOutlook from '../../../../components/BusOutlook';
 import FavouriteButton from '../../../../components/FavouriteButton';
 import IconButton from '../../../../components/IconButton';
@@ -25,12 +26,10 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
 
   return (
     <>
-      <Pressable accessible={false} onPress={onToggle} style={styles.head}>
-        {onToggle && <View style={styles.handle} />}
+      <View style={styles.head}>
+        {onToggle && <TapArea onTap={onToggle} style={styles.grip}><View style={styles.handle} /></TapArea>}
         <View style={styles.stop}>
-          <Text variant="titleMedium" role="heading" numberOfLines={2} style={common.fill}>
-            {stop.name}
-          </Text>
+          <TapArea onTap={onToggle} style={common.fill}><Text variant="titleMedium" role="heading" numberOfLines={2}>{stop.name}</Text></TapArea>
           <FavouriteButton
             name={stop.name}
             color={colors.text}
@@ -45,8 +44,8 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
             />
           )}
         </View>
-        <BusOutlook outlook={outlook} isOwnStop={stop === pickup} dropOff={dropOff} />
-      </Pressable>
+        <TapArea onTap={onToggle}><BusOutlook outlook={outlook} isOwnStop={stop === pickup} dropOff={dropOff} /></TapArea>
+      </View>
       <ComingBuses arrivals={outlook.coming} />
       {outlook.needsRetry && <RetryLive />}
     </>
@@ -54,7 +53,8 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
 };
 
 const styles = StyleSheet.create({
-  head: { padding: space.l, paddingTop: space.s, backgroundColor: colors.amber },
+  head: { paddingHorizontal: space.l, paddingBottom: space.m, backgroundColor: colors.amber },
+  grip: { paddingTop: space.s },
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.scrim,
   },
-  stop: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.m, marginBottom: -space.s },
+  stop: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.m },
 });
 
 export default StopSummary;

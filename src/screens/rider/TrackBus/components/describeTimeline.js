@@ -34,7 +34,7 @@ const describeBusesAt = (buses) =>
 
 const describeTrip = (trip, now) => {
   if (!trip) return i18n.t('tracking.offsets');
-  const when = describeMoment(trip.departsAt, trip.utcOffsetMinutes, now);
+  const when = describeMoment(Date.parse(trip.departsAt), trip.utcOffsetMinutes, now);
   return i18n.t('tracking.tripOf', { when });
 };
 

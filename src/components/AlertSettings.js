@@ -1,0 +1,3 @@
+const AlertSettings = () => null;
+
+export default AlertSettings;
