@@ -1,1 +1,2 @@
-export default {};
+// A desktop has nothing that vibrates.
+export default { accept: () => {}, refuse: () => {} };

@@ -1,1 +1,4 @@
-export const createFakeHaptics = () => ({});
+export const createFakeHaptics = () => {
+  const felt = [];
+  return { accept: () => felt.push('accept'), refuse: () => felt.push('refuse'), felt };
+};

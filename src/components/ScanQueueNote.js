@@ -1,0 +1,27 @@
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import Note from './Note';
+import RefusedScans from './RefusedScans';
+import { scanLogAtom } from '../state/scanning/scanQueue';
+
+const ScanQueueNote = () => {
+  const { t } = useTranslation();
+  const { waiting } = useAtomValue(scanLogAtom);
+
+  return (
+    <>
+      {waiting.length > 0 && (
+        <Note
+          tone="warning"
+          icon="cloud-upload-outline"
+          title={t('scanning.waiting', { number: waiting.length })}
+          text={t('scanning.waitingHint')}
+        />
+      )}
+      <RefusedScans />
+    </>
+  );
+};
+
+export default ScanQueueNote;

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { GO_BACK_UNASKED } from '../../../components/form/LeaveGuard';
+import { useSendReview } from '../../../state/receiptsToReview';
+import { useShowError, useToast } from '../../../state/toast';
+
+// After these there is nothing left to decide, so the reviewer is told and taken back to the list.
+const FINAL_REFUSALS = ['already_reviewed', 'subscription_cancelled', 'not_found'];
+
+export const useDecide = (receiptId) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sendReview = useSendReview(receiptId);
+  const showToast = useToast();
+  const showError = useShowError();
+
+  return async (review) => {
+    try {
+      await sendReview(review);
+      showToast(t(`scanning.${review.status}`));
+    } catch (error) {
+      if (!FINAL_REFUSALS.includes(error.code)) throw error;
+      showError(error);
+    }
+    if (navigation.isFocused()) navigation.dispatch(GO_BACK_UNASKED);
+  };
+};
