@@ -4,6 +4,7 @@ import { checkUnused, editLine } from './editLine.js';
 import { MAX_STOPS_PER_LINE } from '../../domain/limits.js';
 import { queryAll, queryOne } from '../database/query.js';
 import { invalidInput, notFound, Refusal } from '../http/Refusal.js';
+import { dateIn } from '../localTime.js';
 
 export const readStops = (db, lineId) =>
   queryAll(db, 'SELECT * FROM stops WHERE line_id = $1 ORDER BY "order"', [lineId]);
@@ -22,6 +23,23 @@ const checkOffsetsNeverFall = async (db, lineId) => {
   const offsets = (await readStops(db, lineId)).map((stop) => stop.scheduledOffsetMin);
   if (offsets.some((offset, index) => index > 0 && offset < offsets[index - 1])) {
     throw new Refusal(400, 'offsets_fall', 'A stop would be due before the one ahead of it.');
+  }
+};
+
+// One that is unpaid or over holds nothing up: its stops are checked again with its next receipt.
+const checkPickupsComeFirst = async (db, lineId, today) => {
+  const { count } = await queryOne(
+    db,
+    `SELECT count(*) FROM subscriptions
+     JOIN stops AS pickup ON pickup.id = pickup_stop_id
+     JOIN stops AS drop_off ON drop_off.id = drop_stop_id
+     WHERE subscriptions.line_id = $1 AND drop_off."order" < pickup."order"
+       AND status_on(subscriptions, $2) IN ('pending_review', 'active')`,
+    [lineId, today]
+  );
+  if (count > 0) {
+    const message = `That puts a drop-off before its pickup in subscriptions (${count}).`;
+    throw new Refusal(409, 'order_in_use', message, { count });
   }
 };
 
@@ -76,6 +94,7 @@ export const reorderStops = ({ user, params, body: { stopIds } }, services) =>
        WHERE stops.id = places.id`,
       [stopIds, stops.map((stop) => stop.scheduledOffsetMin)]
     );
+    await checkPickupsComeFirst(db, params.id, dateIn(user.timeZone, services.clock.now()));
     return readStops(db, params.id);
   });
 

@@ -1,9 +1,8 @@
 import { expiredAlert, expiringAlert } from './alerts.js';
+import { EXPIRY_REMINDER_DAYS } from '../../domain/limits.js';
 import { addDaysTo } from '../../domain/time.js';
 import { inTransaction, queryAll } from '../database/query.js';
 import { dateIn, instantIn } from '../localTime.js';
-
-const REMINDER_DAYS = 3;
 
 const LINES_IN_ZONE = `
   SELECT lines.id FROM lines JOIN organizations ON organizations.id = org_id WHERE time_zone = $1`;
@@ -29,7 +28,7 @@ const readDueForRenewal = (db, timeZone, today) =>
        AND NOT EXISTS (
          SELECT FROM receipts WHERE subscription_id = subscriptions.id AND status = 'pending'
        )`,
-    [timeZone, today, addDaysTo(today, REMINDER_DAYS)]
+    [timeZone, today, addDaysTo(today, EXPIRY_REMINDER_DAYS)]
   );
 
 const expireAndRemindIn = (timeZone, { pool, clock, pushGateway }) =>

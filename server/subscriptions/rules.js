@@ -1,11 +1,22 @@
 import { queryOne } from '../database/query.js';
-import { Refusal } from '../http/Refusal.js';
+import { notFound, Refusal } from '../http/Refusal.js';
 import { readLine } from '../lines/readLines.js';
+import { readStops } from '../lines/stops.js';
 
 export const checkLineIsActive = async (db, user, lineId) => {
   const line = await readLine(db, user, lineId);
   if (!line.active) {
     throw new Refusal(409, 'line_inactive', 'The line takes no new subscriptions or renewals.');
+  }
+};
+
+export const checkStops = async (db, { lineId, pickupStopId, dropStopId }) => {
+  const stops = await readStops(db, lineId);
+  const pickup = stops.find((stop) => stop.id === pickupStopId);
+  const dropOff = stops.find((stop) => stop.id === dropStopId);
+  if (!pickup || !dropOff) throw notFound('stop');
+  if (dropOff.order <= pickup.order) {
+    throw new Refusal(400, 'stops_out_of_order', 'The drop-off must come after the pickup.');
   }
 };
 

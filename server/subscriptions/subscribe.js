@@ -1,23 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { readSubscription } from './readSubscriptions.js';
-import { checkLineIsActive, makeWayFor } from './rules.js';
+import { checkLineIsActive, checkStops, makeWayFor } from './rules.js';
 import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction } from '../database/query.js';
-import { notFound, Refusal } from '../http/Refusal.js';
 import { readPlan } from '../lines/plans.js';
-import { readStops } from '../lines/stops.js';
 import { dateIn } from '../localTime.js';
-
-const checkStops = async (db, { lineId, pickupStopId, dropStopId }) => {
-  const stops = await readStops(db, lineId);
-  const pickup = stops.find((stop) => stop.id === pickupStopId);
-  const dropOff = stops.find((stop) => stop.id === dropStopId);
-  if (!pickup || !dropOff) throw notFound('stop');
-  if (dropOff.order <= pickup.order) {
-    throw new Refusal(400, 'stops_out_of_order', 'The drop-off must come after the pickup.');
-  }
-};
 
 export const subscribe = ({ user, body }, { pool, clock }) =>
   inTransaction(pool, async (db) => {

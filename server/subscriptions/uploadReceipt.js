@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { RECEIPT_COLUMNS } from './readReceipts.js';
 import { readSubscription } from './readSubscriptions.js';
 import { cleanPhoto } from './receiptPhoto.js';
-import { checkLineIsActive, checkNotCancelled, makeWayFor } from './rules.js';
+import { checkLineIsActive, checkNotCancelled, checkStops, makeWayFor } from './rules.js';
 import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryOne } from '../database/query.js';
 import { notFound, Refusal } from '../http/Refusal.js';
@@ -16,6 +16,8 @@ const checkTakesReceipt = async (db, user, subscription) => {
   }
   const isRenewal = subscription.endAt !== null;
   if (isRenewal) await checkLineIsActive(db, user, subscription.lineId);
+  // The stops may have been reordered while nothing was paid.
+  await checkStops(db, subscription);
 };
 
 const putUnderReview = (db, { id, status, amountDue, currency, durationDays }) =>

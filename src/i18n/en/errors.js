@@ -10,6 +10,7 @@ export default {
   reset_expired: 'That took too long. Request a new code.',
   image_invalid: 'That file is not a photo we can read. Choose another.',
   stops_out_of_order: 'The drop-off stop must come after the pickup stop.',
+  order_in_use: "That order would put a subscribed rider's drop-off before their pickup.",
   offsets_fall: 'A stop cannot be due earlier than the stop before it. Check the minutes.',
   date_passed: 'That day is over. Pick today or a later day.',
   signed_out: 'Your session has ended. Sign in again.',

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_STOPS_PER_LINE } from '../../../domain/limits.js';
 import { newLine } from '../../support/lines.js';
 import { setUpServer } from '../../support/server.js';
-import { unpaidRider } from '../../support/subscriptions.js';
+import { attemptUpload, subscribedRider, unpaidRider } from '../../support/subscriptions.js';
 import { runningTrip } from '../../support/trips.js';
 
 setUpServer();
@@ -78,6 +78,24 @@ test.each(['ABC', 'ABCC', 'ABCDD'])('refuses the order %s for four stops', async
   const { body } = await reorder([...names]);
 
   expect(body.code).toBe('invalid_input');
+});
+
+test("refuses an order that puts a paying rider's drop-off before their pickup", async () => {
+  await subscribedRider({ line, pickup: 'C' });
+
+  const { body } = await reorder(['A', 'B', 'D', 'C']);
+
+  expect(body).toMatchObject({ code: 'order_in_use', count: 1 });
+  expect(await timetable()).toContain('3. C +10');
+});
+
+test('refuses to renew a lapsed subscription whose stops have changed places', async () => {
+  const rider = await subscribedRider({ line, pickup: 'C', endAt: '2027-02-06' });
+  await reorder(['A', 'B', 'D', 'C']);
+
+  const { body } = await attemptUpload(rider);
+
+  expect(body.code).toBe('stops_out_of_order');
 });
 
 test('closes the gap that a deleted stop leaves', async () => {
