@@ -3,6 +3,7 @@ import http from 'node:http';
 import { Server as SocketServer } from 'socket.io';
 
 import { createTokens } from './auth/createTokens.js';
+import { createCodeSender } from './auth/reset/createCodeSender.js';
 import { createSidePool } from './database/createPool.js';
 import { createApp } from './http/createApp.js';
 import { createRateLimits } from './http/createRateLimits.js';
@@ -34,6 +35,7 @@ const createServices = ({ pool, clock, logger, whatsAppSender, tokenSecret, pass
     pushGateway,
     roadOf,
     tokens,
+    codeSender: createCodeSender({ whatsAppSender, clock, logger }),
     rateLimits: createRateLimits({ pool, tokens }),
     liveFeed: createLiveFeed({ io, pool, clock, roadOf }),
     alertIfBusIsNear: createBusAlerts({ pool, clock, pushGateway }),

@@ -1,5 +1,5 @@
 import { anyone } from './auth/access.js';
-import { Refusal } from './http/Refusal.js';
+import { unavailable } from './http/Refusal.js';
 
 export const healthRoutes = [
   {
@@ -9,7 +9,7 @@ export const healthRoutes = [
       try {
         await pool.query('SELECT 1');
       } catch {
-        throw new Refusal(503, 'unavailable', 'The database does not answer.');
+        throw unavailable();
       }
       return { status: 'ok' };
     },

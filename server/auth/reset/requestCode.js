@@ -1,9 +1,8 @@
 import { changeReset } from './changeReset.js';
-import { codeMessage, hashCode, newCode } from './codes.js';
+import { hashCode, newCode } from './codes.js';
 import { afterFailedSend, afterSend, triesAndWait, waitBeforeSend, whileSending } from './rules.js';
 import { queryOne } from '../../database/query.js';
 import { Refusal } from '../../http/Refusal.js';
-import { describeError } from '../../logging.js';
 
 const sendFailed = () => new Refusal(502, 'send_failed', 'The code could not be sent on WhatsApp.');
 
@@ -13,24 +12,21 @@ const claimSend = (reset, now) => {
   return whileSending(reset, now);
 };
 
-const sendIfRegistered = async ({ phone, code }, { pool, whatsAppSender }) => {
+const sendIfRegistered = async ({ phone, code }, { pool, codeSender }) => {
   const user = await queryOne(pool, 'SELECT locale FROM users WHERE phone = $1', [phone]);
-  if (!user) return;
-  await whatsAppSender.send(phone, codeMessage(code)[user.locale], { code, locale: user.locale });
+  return user ? codeSender.send({ phone, code, locale: user.locale }) : codeSender.pretendToSend();
 };
 
 /** The send is claimed before and recorded after, so no connection is held while WhatsApp answers. */
 export const requestCode = async ({ address, body: { phone } }, services) => {
-  const { logger, rateLimits, tokens, whatsAppSender } = services;
+  const { rateLimits, tokens, whatsAppSender } = services;
   if (!whatsAppSender) throw sendFailed();
   await rateLimits.resetRequestsByAddress.spend(address);
   await changeReset(phone, claimSend, services);
 
   const code = newCode();
-  try {
-    await sendIfRegistered({ phone, code }, services);
-  } catch (error) {
-    logger.error({ error: describeError(error) }, 'WhatsApp did not take a code');
+  const wasTaken = await sendIfRegistered({ phone, code }, services);
+  if (!wasTaken) {
     await changeReset(phone, afterFailedSend, services);
     throw sendFailed();
   }

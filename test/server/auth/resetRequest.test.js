@@ -1,3 +1,5 @@
+import timers from 'node:timers/promises';
+
 import { MINUTE, SECOND } from '../../../domain/time.js';
 import { at, clock } from '../../support/clock.js';
 import { countBy, inParallel } from '../../support/parallel.js';
@@ -6,6 +8,8 @@ import { runJobs, setUpServer, whatsApp } from '../../support/server.js';
 import { codeSentTo, requestCode, tryCode, tryWrongCode } from '../../support/signIn.js';
 
 setUpServer();
+
+afterEach(() => jest.restoreAllMocks());
 
 const requestFiveCodes = async (person) => {
   for (let send = 0; send < 5; send++) {
@@ -103,6 +107,32 @@ describe('a phone with no account', () => {
     const unknown = await answersUpToLockout({ phone: newPhone() });
 
     expect(unknown).toEqual(known);
+  });
+
+  test('gets the same 502 while WhatsApp is down', async () => {
+    const known = await failToSend(await newRider());
+
+    const unknown = await requestCode({ phone: newPhone() });
+
+    expect(unknown).toMatchObject({ status: 502, body: known.body });
+  });
+
+  test('is answered as usual once WhatsApp is back', async () => {
+    const rider = await newRider();
+    await failToSend(rider);
+    await requestCode(rider);
+
+    expect(await requestCode({ phone: newPhone() })).toMatchObject({ status: 200 });
+  });
+
+  test('waits as long as WhatsApp took over the latest code', async () => {
+    jest.spyOn(whatsApp, 'send').mockImplementationOnce(async () => clock.advance(700));
+    await requestCode(await newRider());
+    const wait = jest.spyOn(timers, 'setTimeout').mockResolvedValueOnce();
+
+    await requestCode({ phone: newPhone() });
+
+    expect(wait).toHaveBeenCalledWith(700);
   });
 });
 
