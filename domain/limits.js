@@ -19,3 +19,5 @@ export const PAGE_SIZE = 100;
 
 export const RESET_CODE_LENGTH = 6;
 export const ACCOUNT_CODE_LENGTH = 6;
+
+export const EXPIRY_REMINDER_DAYS = 3;

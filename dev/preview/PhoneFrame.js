@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import SystemNotification from './SystemNotification';
 import SystemPrompt from './SystemPrompt';
 import { direction } from './direction';
 import { colors } from '../../src/styles/theme';
@@ -9,6 +10,7 @@ const PhoneFrame = ({ children }) => (
   <View style={styles.desk}>
     <View dir={direction} style={styles.phone}>
       {children}
+      <SystemNotification />
       <SystemPrompt />
     </View>
   </View>

@@ -19,6 +19,9 @@ const SAVED_FOR = 4 * DAY;
 
 const pathOf = (lineId) => `/lines/${lineId}/live`;
 
+/** What the phone last heard of a line, if anything. */
+export const lastKnownLine = (queryClient, lineId) => queryClient.getQueryData([pathOf(lineId)]);
+
 const lineWatcherAtom = atom((get) => {
   const socket = get(socketAtom);
   return socket && createLineWatcher(socket);

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import AlertSettings from './components/AlertSettings';
 import DeletionRow from './components/DeletionRow';
 import FingerprintToggle from './components/FingerprintToggle';
 import Preferences from './components/Preferences';
 import Profile from './components/Profile';
 import SignOutButton from './components/SignOutButton';
-import AlertSettings from '../../components/AlertSettings';
 import Panel from '../../components/Panel';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import NotificationBanner from './components/NotificationBanner';
 import Shortcuts from './components/Shortcuts';
 import SubscriptionCards from './components/SubscriptionCards';
 import HomeActions from '../../../components/HomeActions';
 import Loaded from '../../../components/Loaded';
-import NotificationBanner from '../../../components/NotificationBanner';
 import Screen from '../../../components/Screen';
 import { useSubscriptions } from '../../../state/subscriptions';
 import { useUser } from '../../../state/user';

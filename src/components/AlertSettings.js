@@ -1,3 +1,0 @@
-const AlertSettings = () => null;
-
-export default AlertSettings;

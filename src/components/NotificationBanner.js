@@ -1,3 +1,0 @@
-const NotificationBanner = () => null;
-
-export default NotificationBanner;
