@@ -16,7 +16,10 @@ export const ensureLine = async (admin, tracedLine) => {
   });
 
   for (const [index, stop] of tracedLine.stops.entries()) {
-    await admin.call(`POST /admin/lines/${line.id}/stops`, { ...stop, id: idFrom([line.id, index]) });
+    await admin.call(`POST /admin/lines/${line.id}/stops`, {
+      ...stop,
+      id: idFrom([line.id, index]),
+    });
   }
   return line;
 };

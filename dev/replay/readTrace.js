@@ -1,7 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_STOP_OFFSET_MINUTES, MAX_STOPS_PER_LINE } from '../../domain/limits.js';
+import {
+  MAX_NAME_LENGTH,
+  MAX_STOP_OFFSET_MINUTES,
+  MAX_STOPS_PER_LINE,
+} from '../../domain/limits.js';
 import { SetupProblem } from '../runCommand.js';
 
 const neverFalls = (numbers) => numbers.slice(1).every((number, index) => number >= numbers[index]);

@@ -11,7 +11,13 @@ const MIDDLE = { x: 0.5, y: 0.5 };
 const PictureMarker = ({ picture, rotation = 0, ...props }) => {
   if (Platform.OS === 'android') {
     return (
-      <Marker {...props} image={picture} anchor={MIDDLE} rotation={rotation} tracksViewChanges={false} />
+      <Marker
+        {...props}
+        image={picture}
+        anchor={MIDDLE}
+        rotation={rotation}
+        tracksViewChanges={false}
+      />
     );
   }
 

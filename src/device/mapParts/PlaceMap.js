@@ -18,7 +18,8 @@ const PlaceMap = ({ place, stops, onPick }) => {
   const { lat, lng } = place ?? {};
 
   useEffect(() => {
-    if (isReady && lat !== undefined) map.current.animateCamera({ center: toCoordinate({ lat, lng }) });
+    if (isReady && lat !== undefined)
+      map.current.animateCamera({ center: toCoordinate({ lat, lng }) });
   }, [isReady, lat, lng]);
 
   const pick = ({ nativeEvent: { coordinate } }) =>
@@ -33,7 +34,9 @@ const PlaceMap = ({ place, stops, onPick }) => {
       onMapReady={() => setIsReady(true)}
       onPress={pick}>
       <StopMarkers stops={stops} />
-      {place && <PictureMarker coordinate={toCoordinate(place)} picture={ownStop} zIndex={ABOVE_STOPS} />}
+      {place && (
+        <PictureMarker coordinate={toCoordinate(place)} picture={ownStop} zIndex={ABOVE_STOPS} />
+      )}
     </MapView>
   );
 };

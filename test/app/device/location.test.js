@@ -16,7 +16,9 @@ const permission = (status, { isPrecise = true, canAskAgain = true } = {}) => {
   const androidAccuracy = isPrecise ? 'fine' : 'coarse';
   const details = Platform.select({
     android: { android: { accuracy: granted ? androidAccuracy : 'none' } },
-    ios: { ios: { scope: granted ? 'whenInUse' : 'none', accuracy: isPrecise ? 'full' : 'reduced' } },
+    ios: {
+      ios: { scope: granted ? 'whenInUse' : 'none', accuracy: isPrecise ? 'full' : 'reduced' },
+    },
   });
   return { status, granted, canAskAgain, expires: 'never', ...details };
 };
@@ -124,7 +126,9 @@ test('posts a fix from a process that the system started for the task alone', as
 
   await startProcess(phone).runTask({ data: { locations: [aLocation({ lat: 30.01 })] } });
 
-  expect(phone.server.requestsTo(POSITION)).toMatchObject([{ token: TRIP.token, body: { lat: 30.01 } }]);
+  expect(phone.server.requestsTo(POSITION)).toMatchObject([
+    { token: TRIP.token, body: { lat: 30.01 } },
+  ]);
 });
 
 test('carries on when the task is given an error in place of fixes', async () => {

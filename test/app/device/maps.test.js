@@ -108,7 +108,10 @@ describe('the markers', () => {
     test('the bus is a rotated image with no child', () => {
       drawReadyMap();
 
-      expect(screen.getByTestId('bus').props).toMatchObject({ image: expect.anything(), rotation: 90 });
+      expect(screen.getByTestId('bus').props).toMatchObject({
+        image: expect.anything(),
+        rotation: 90,
+      });
       expect(screen.getByTestId('bus')).toBeEmptyElement();
     });
   } else {

@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { COLLEAGUE, endTrip, killAndReopen, onTrip, openToday, POSITION, reportFix, tripAt } from './supervisorWorld';
+import {
+  COLLEAGUE,
+  endTrip,
+  killAndReopen,
+  onTrip,
+  openToday,
+  POSITION,
+  reportFix,
+  tripAt,
+} from './supervisorWorld';
 import { aRunningStaffTrip, aStaffTrip } from '../../../dev/fakeServer/records';
 import { HOUR, MINUTE, SECOND } from '../../../domain/time';
 import { at } from '../../support/clock';
@@ -210,7 +219,9 @@ describe('Ending', () => {
 
 describe('One phone, one trip', () => {
   test('takes over from a colleague', async () => {
-    const { phone, server } = await openToday({ trips: [aRunningStaffTrip({ sharedBy: COLLEAGUE })] });
+    const { phone, server } = await openToday({
+      trips: [aRunningStaffTrip({ sharedBy: COLLEAGUE })],
+    });
 
     await press('Share from this phone');
     await press('Take over');

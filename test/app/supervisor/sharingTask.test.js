@@ -6,7 +6,12 @@ import { createFakeSecureStore } from '../support/phone/stores';
 import { createFakeSystem } from '../support/phone/system';
 
 const POSITION = 'PUT /trips/:id/position';
-const TRIP = { tripId: 'a-trip', token: 'a-token', endsBy: at('10:00').toISOString(), clockOffset: 0 };
+const TRIP = {
+  tripId: 'a-trip',
+  token: 'a-token',
+  endsBy: at('10:00').toISOString(),
+  clockOffset: 0,
+};
 
 /** The task alone, with no app, sharing since 07:00 a trip that ends itself at 10:00. */
 const sharingPhone = async ({ clockAhead = 0 } = {}) => {
@@ -16,7 +21,11 @@ const sharingPhone = async ({ clockAhead = 0 } = {}) => {
   const server = createFakeServer();
   server.setTime(at('07:00'));
   const secureStore = createFakeSecureStore();
-  const location = createFakeLocation({ secureStore, server: server.link, system: createFakeSystem() });
+  const location = createFakeLocation({
+    secureStore,
+    server: server.link,
+    system: createFakeSystem(),
+  });
 
   await location.sharing.begin(async () => ({ ...TRIP, clockOffset: -clockAhead }));
   await location.sharing.resume();

@@ -18,7 +18,11 @@ export const tripAt = (departAt, changes) =>
   });
 
 /** A supervisor's phone, and a server whose list of today's trips follows starts and ends. */
-export const supervisorWorld = async ({ trips = [aStaffTrip()], role = 'supervisor', ...options } = {}) => {
+export const supervisorWorld = async ({
+  trips = [aStaffTrip()],
+  role = 'supervisor',
+  ...options
+} = {}) => {
   const world = await fakeWorld({ user: { role }, ...options });
   const { server } = world;
   const { status, endsBy, sharedBy } = aRunningStaffTrip();

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { onTrip, openToday, supervisorWorld, tripAt } from './supervisorWorld';
-import { aLine, aRunningStaffTrip, aStaffTrip, BADGE, idNumber, listOf } from '../../../dev/fakeServer/records';
+import {
+  aLine,
+  aRunningStaffTrip,
+  aStaffTrip,
+  BADGE,
+  idNumber,
+  listOf,
+} from '../../../dev/fakeServer/records';
 import { at } from '../../support/clock';
 import { launch, pickTime, press, select, type } from '../support/actions';
 import { loseSignal } from '../support/fakeWorld';
@@ -26,7 +33,12 @@ describe("Today's trips", () => {
     await openToday({ trips });
 
     const times = await screen.findAllByText(/^\d\d:\d\d/);
-    expect(times.map(({ props }) => props.children)).toEqual(['07:00', '06:50', '04:00', '03:00 · Cancelled · Fog']);
+    expect(times.map(({ props }) => props.children)).toEqual([
+      '07:00',
+      '06:50',
+      '04:00',
+      '03:00 · Cancelled · Fog',
+    ]);
   });
 
   test("says that a trip is overdue, by the server's clock", async () => {

@@ -4,7 +4,10 @@ import { byRelevance, ownSubscriptions, stopToShow } from '../../../src/state/tr
 import { frameFor } from '../../../src/state/tracking/mapContents';
 
 describe('the stop to show', () => {
-  test.each([['to_site', D], ['from_site', A]])("is the organization's end of a %s line", (direction, stop) => {
+  test.each([
+    ['to_site', D],
+    ['from_site', A],
+  ])("is the organization's end of a %s line", (direction, stop) => {
     expect(stopToShow({ direction }, STOPS, [])).toBe(stop);
   });
 
@@ -24,19 +27,27 @@ describe('the line to show', () => {
     ];
     const { governorateId } = aLine();
 
-    const sorted = byRelevance(lines, { ownLineIds: ['own'], favouriteLineIds: ['favourite'], governorateId });
+    const sorted = byRelevance(lines, {
+      ownLineIds: ['own'],
+      favouriteLineIds: ['favourite'],
+      governorateId,
+    });
 
     expect(sorted.map(({ id }) => id)).toEqual(['own', 'favourite', 'running', 'near', 'far']);
   });
 
-  test.each(['expired', 'cancelled'])("is not the rider's own once the subscription is %s", (status) => {
-    expect(ownSubscriptions([aSubscription({ status })])).toEqual([]);
-  });
+  test.each(['expired', 'cancelled'])(
+    "is not the rider's own once the subscription is %s",
+    (status) => {
+      expect(ownSubscriptions([aSubscription({ status })])).toEqual([]);
+    }
+  );
 });
 
 describe('the frame of the map', () => {
   const isIn = (frame) => (place) =>
-    Math.abs(place.lat - frame.lat) < frame.latSpan / 2 && Math.abs(place.lng - frame.lng) < frame.lngSpan / 2;
+    Math.abs(place.lat - frame.lat) < frame.latSpan / 2 &&
+    Math.abs(place.lng - frame.lng) < frame.lngSpan / 2;
 
   test('holds the bus and the stop, and not the rest of the line', () => {
     const frame = frameFor(outlookAt('07:05', [bus({ atStop: B, seen: '07:05' })]), C, STOPS);

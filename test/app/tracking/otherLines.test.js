@@ -6,7 +6,13 @@ import { aLine, GIZA, idNumber, listOf, STOPS } from '../../../dev/fakeServer/re
 import { press, type } from '../support/actions';
 import { fakeWorld } from '../support/fakeWorld';
 
-const DOKKI = aLine({ id: idNumber(30), name: 'Dokki', number: 12, governorateId: GIZA.id, running: true });
+const DOKKI = aLine({
+  id: idNumber(30),
+  name: 'Dokki',
+  number: 12,
+  governorateId: GIZA.id,
+  running: true,
+});
 const OPERA = { ...A, id: idNumber(31), lineId: DOKKI.id, name: 'Opera' };
 
 const worldWithTwoLines = async () => {

@@ -1,7 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { A, B, bus, tripAt } from './support/trips';
-import { LIVE, map, openTrackBus, pushTrip, serveTrips, watchingAt, worldAt } from './support/watching';
+import {
+  LIVE,
+  map,
+  openTrackBus,
+  pushTrip,
+  serveTrips,
+  watchingAt,
+  worldAt,
+} from './support/watching';
 import { createFakeSocket } from '../../../dev/fakeServer/createFakeSocket';
 import { SECOND } from '../../../domain/time';
 import { at } from '../../support/clock';
@@ -153,13 +161,16 @@ describe('on Home', () => {
     expect(await screen.findByText('8 min')).toBeOnTheScreen();
   });
 
-  test.each(['06:02', '08:02'])("setting the phone's clock to %s is undone by the next fix", async (time) => {
-    const { server } = await homeAt('07:02', [pastA()]);
-    jest.setSystemTime(at(time));
-    server.setTime(at('07:03'));
+  test.each(['06:02', '08:02'])(
+    "setting the phone's clock to %s is undone by the next fix",
+    async (time) => {
+      const { server } = await homeAt('07:02', [pastA()]);
+      jest.setSystemTime(at(time));
+      server.setTime(at('07:03'));
 
-    await pushTrip(server, bus({ past: A, seen: '07:03' }));
+      await pushTrip(server, bus({ past: A, seen: '07:03' }));
 
-    expect(await screen.findByText('7 min')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('7 min')).toBeOnTheScreen();
+    }
+  );
 });

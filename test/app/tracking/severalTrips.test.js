@@ -3,9 +3,15 @@ import { A, B, bus, C, outlookAt, tripAt } from './support/trips';
 const leadAt = (time, trips) => outlookAt(time, trips).lead?.trip.departAt;
 
 test('a late bus comes before the next timetabled one', () => {
-  const { coming } = outlookAt('07:25', [bus({ atStop: B, seen: '07:25', late: 20 }), tripAt('08:00')]);
+  const { coming } = outlookAt('07:25', [
+    bus({ atStop: B, seen: '07:25', late: 20 }),
+    tripAt('08:00'),
+  ]);
 
-  expect(coming).toMatchObject([{ time: '07:30', state: 'live' }, { time: '08:10', state: 'timetable' }]);
+  expect(coming).toMatchObject([
+    { time: '07:30', state: 'live' },
+    { time: '08:10', state: 'timetable' },
+  ]);
 });
 
 test('a bus that has overtaken another leads', () => {
@@ -48,7 +54,9 @@ test('an ended trip gives way to the next of the day', () => {
 });
 
 test("a later trip's cancellation does not hide the next bus", () => {
-  expect(leadAt('06:00', [tripAt('07:00'), tripAt('08:00', { status: 'cancelled' })])).toBe('07:00');
+  expect(leadAt('06:00', [tripAt('07:00'), tripAt('08:00', { status: 'cancelled' })])).toBe(
+    '07:00'
+  );
 });
 
 test('a trip that crosses midnight keeps counting down', () => {

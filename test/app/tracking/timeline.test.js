@@ -32,10 +32,18 @@ test('puts a standing bus on its stop', () => {
 });
 
 test('shows two buses, each in its place', () => {
-  const trips = [bus({ past: C, seen: '07:12' }), bus({ departAt: '07:10', past: A, seen: '07:12' })];
+  const trips = [
+    bus({ past: C, seen: '07:12' }),
+    bus({ departAt: '07:10', past: A, seen: '07:12' }),
+  ];
 
   expect(namesOf(rowsAt('07:12', trips))).toEqual([
-    'Arab Square', '07:10 bus, heading to Basateen', 'Basateen', 'Corniche', '07:00 bus, heading to Delta Gate', 'Delta Gate',
+    'Arab Square',
+    '07:10 bus, heading to Basateen',
+    'Basateen',
+    'Corniche',
+    '07:00 bus, heading to Delta Gate',
+    'Delta Gate',
   ]);
 });
 

@@ -129,7 +129,12 @@ describe('the timeline', () => {
   test('opens when the sheet is dragged up', async () => {
     await watchingAt('07:06', [betweenBAndC()]);
 
-    act(() => fireGestureHandler(getByGestureTestId('sheet'), [{ state: State.BEGAN }, { state: State.END, translationY: -300 }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('sheet'), [
+        { state: State.BEGAN },
+        { state: State.END, translationY: -300 },
+      ])
+    );
 
     expect(screen.getByRole('button', { name: PICKUP_ROW })).toBeOnTheScreen();
   });

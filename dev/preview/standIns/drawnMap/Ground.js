@@ -5,7 +5,12 @@ const TILE = 480;
 const STREET = 2.5;
 const LARGEST_BLOCK = 44;
 const STREET_COLOR = '#FBFBF9';
-const BLOCK_COLORS = [...Array(9).fill('#ECEEE9'), ...Array(5).fill('#E7EAE5'), '#F1ECE1', '#D5E8D0'];
+const BLOCK_COLORS = [
+  ...Array(9).fill('#ECEEE9'),
+  ...Array(5).fill('#E7EAE5'),
+  '#F1ECE1',
+  '#D5E8D0',
+];
 const AVENUES = 'M0 150H480M190 0V480M0 390C160 450 320 330 480 390M400 0C360 160 440 320 400 480';
 
 /** The same share between 0 and 1 for the same block, so the town never changes. */
@@ -65,7 +70,12 @@ const Ground = ({ camera, middle }) => {
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <Pattern id="town" width={TILE} height={TILE} patternUnits="userSpaceOnUse" patternTransform={transform}>
+        <Pattern
+          id="town"
+          width={TILE}
+          height={TILE}
+          patternUnits="userSpaceOnUse"
+          patternTransform={transform}>
           {town}
         </Pattern>
       </Defs>

@@ -24,7 +24,14 @@ const LineMap = ({ stops, ownStopId, chosenStopId, buses, onPressStop, ...props 
           />
         ))}
         {buses.map((bus) => (
-          <Pin key={bus.id} place={bus} pointOf={pointOf} label="Bus" glideTime={2 * SECOND} {...lookOfBus(bus)} />
+          <Pin
+            key={bus.id}
+            place={bus}
+            pointOf={pointOf}
+            label="Bus"
+            glideTime={2 * SECOND}
+            {...lookOfBus(bus)}
+          />
         ))}
       </>
     )}

@@ -6,7 +6,10 @@ const SIZE = 48;
 
 /** A marker at a place. `pointOf` says where on the map that is. */
 const Pin = ({ place, pointOf, picture, label, glideTime = 0, style, onPress }) => {
-  const { x, y } = pointOf({ lat: useGlide(place.lat, glideTime), lng: useGlide(place.lng, glideTime) });
+  const { x, y } = pointOf({
+    lat: useGlide(place.lat, glideTime),
+    lng: useGlide(place.lng, glideTime),
+  });
 
   return (
     <Pressable

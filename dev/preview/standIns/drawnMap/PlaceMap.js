@@ -22,9 +22,17 @@ const PlaceMap = ({ place, stops, onPick }) => {
       {(pointOf) => (
         <>
           {stops.map((stop) => (
-            <Pin key={stop.id} place={stop} pointOf={pointOf} label={stop.name} picture={pictures.plain} />
+            <Pin
+              key={stop.id}
+              place={stop}
+              pointOf={pointOf}
+              label={stop.name}
+              picture={pictures.plain}
+            />
           ))}
-          {place && <Pin place={place} pointOf={pointOf} label="Picked place" picture={pictures.own} />}
+          {place && (
+            <Pin place={place} pointOf={pointOf} label="Picked place" picture={pictures.own} />
+          )}
         </>
       )}
     </DrawnMap>

@@ -27,13 +27,17 @@ const Viewport = ({ framed, middle, isFollowing, onTouch, onPick, children }) =>
 
   const pan = Gesture.Pan()
     .runOnJS(true)
-    .onChange(({ changeX, changeY }) => handle((from) => movedBy(from, { x: -changeX, y: -changeY })));
+    .onChange(({ changeX, changeY }) =>
+      handle((from) => movedBy(from, { x: -changeX, y: -changeY }))
+    );
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => zoomBy(Math.log2(scaleChange)));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart((point) => onPick?.(placeAt({ x: point.x - middle.x, y: point.y - middle.y }, camera)));
+    .onStart((point) =>
+      onPick?.(placeAt({ x: point.x - middle.x, y: point.y - middle.y }, camera))
+    );
 
   const pointOf = (place) => {
     const offset = offsetOf(place, camera);

@@ -33,7 +33,9 @@ export const watchingAt = async (time, trips, nextTrip) => {
 };
 
 export const pushTrip = async (server, trip) => {
-  await act(async () => server.push('trip:changed', { serverTime: server.now().toISOString(), trip }));
+  await act(async () =>
+    server.push('trip:changed', { serverTime: server.now().toISOString(), trip })
+  );
   await settle();
 };
 

@@ -30,7 +30,10 @@ const ComingBuses = ({ arrivals }) => {
 
   return (
     <View role="list" aria-label={t('tracking.comingBuses')}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}>
         {arrivals.slice(0, MOST_SHOWN).map(renderBus)}
       </ScrollView>
     </View>

@@ -33,11 +33,11 @@ const LinePill = ({ line }) => {
               {line.name}
             </Text>
             <View style={styles.direction}>
-            <Text variant="bodySmall" numberOfLines={1} style={[common.muted, common.shrink]}>
-              {directionName(line.direction)}
-            </Text>
-          <Icon source="menu-down" size={20} color={colors.mutedText} />
-          </View>
+              <Text variant="bodySmall" numberOfLines={1} style={[common.muted, common.shrink]}>
+                {directionName(line.direction)}
+              </Text>
+              <Icon source="menu-down" size={20} color={colors.mutedText} />
+            </View>
           </View>
         </View>
       </TouchableRipple>

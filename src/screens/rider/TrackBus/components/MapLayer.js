@@ -47,7 +47,9 @@ const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
         <StaleLabels buses={buses} />
         {touchedAtStopId && (
           <View style={styles.recentre}>
-            <Button kind="text" icon="image-filter-center-focus"
+            <Button
+              kind="text"
+              icon="image-filter-center-focus"
               label={t('tracking.recentre')}
               onPress={() => setTouchedAtStopId(null)}
             />
@@ -61,7 +63,14 @@ const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
   // High enough to leave the map's own credit in sight.
-  recentre: { ...floatingShadow, position: 'absolute', end: space.l, bottom: space.xxl, borderRadius: radius.round, backgroundColor: colors.surface },
+  recentre: {
+    ...floatingShadow,
+    position: 'absolute',
+    end: space.l,
+    bottom: space.xxl,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
 });
 
 export default MapLayer;

@@ -22,7 +22,10 @@ const Shortcuts = ({ choice }) => {
   const otherLines = allLines.filter((line) => favouriteLines.has(line.id) && !isOwn(line));
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}>
       {[...ownLines, ...otherLines].map((line) => (
         <Shortcut
           key={line.id}

@@ -13,13 +13,22 @@ const StaleLabels = ({ buses }) => {
     .filter(({ isStale }) => isStale)
     .map(({ id, departAt }) => (
       <View key={id} style={styles.label}>
-        <Tag tone="warning" icon="history" label={t('tracking.stale', { context, time: departAt })} />
+        <Tag
+          tone="warning"
+          icon="history"
+          label={t('tracking.stale', { context, time: departAt })}
+        />
       </View>
     ));
 };
 
 const styles = StyleSheet.create({
-  label: { ...floatingShadow, alignSelf: 'center', marginBottom: space.xs, borderRadius: radius.panel },
+  label: {
+    ...floatingShadow,
+    alignSelf: 'center',
+    marginBottom: space.xs,
+    borderRadius: radius.panel,
+  },
 });
 
 export default StaleLabels;

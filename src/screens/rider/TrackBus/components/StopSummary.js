@@ -27,9 +27,17 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
   return (
     <>
       <View style={styles.head}>
-        {onToggle && <TapArea onTap={onToggle} style={styles.grip}><View style={styles.handle} /></TapArea>}
+        {onToggle && (
+          <TapArea onTap={onToggle} style={styles.grip}>
+            <View style={styles.handle} />
+          </TapArea>
+        )}
         <View style={styles.stop}>
-          <TapArea onTap={onToggle} style={common.fill}><Text variant="titleMedium" role="heading" numberOfLines={2}>{stop.name}</Text></TapArea>
+          <TapArea onTap={onToggle} style={common.fill}>
+            <Text variant="titleMedium" role="heading" numberOfLines={2}>
+              {stop.name}
+            </Text>
+          </TapArea>
           <FavouriteButton
             name={stop.name}
             color={colors.text}
@@ -44,7 +52,9 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
             />
           )}
         </View>
-        <TapArea onTap={onToggle}><BusOutlook outlook={outlook} isOwnStop={stop === pickup} dropOff={dropOff} /></TapArea>
+        <TapArea onTap={onToggle}>
+          <BusOutlook outlook={outlook} isOwnStop={stop === pickup} dropOff={dropOff} />
+        </TapArea>
       </View>
       <ComingBuses arrivals={outlook.coming} />
       {outlook.needsRetry && <RetryLive />}

@@ -24,7 +24,9 @@ const Timeline = ({ ride, outlook, isOpen }) => {
       <Text variant="labelMedium" role="heading" style={styles.title}>
         {title}
       </Text>
-      <ScrollView ref={scrollView} contentContainerStyle={{ paddingBottom: insets.bottom + space.s }}>
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={{ paddingBottom: insets.bottom + space.s }}>
         {rows.map((row) =>
           row.stopId ? (
             <TimelineRow key={row.id} {...row} onChoose={ride.chooseStop} />

@@ -26,12 +26,28 @@ const TimelineRow = (props) => {
           <Text variant={isChosen ? 'titleSmall' : 'bodyLarge'} style={isPassed && common.muted}>
             {name}
           </Text>
-          {riderNote && <Text variant="labelMedium" style={styles.riderNote}>{riderNote}</Text>}
-          {busNote && <Text variant="labelMedium" style={styles.busNote}>{busNote}</Text>}
+          {riderNote && (
+            <Text variant="labelMedium" style={styles.riderNote}>
+              {riderNote}
+            </Text>
+          )}
+          {busNote && (
+            <Text variant="labelMedium" style={styles.busNote}>
+              {busNote}
+            </Text>
+          )}
         </View>
         <View style={styles.times}>
-          {time && <Text variant="titleSmall" style={isLive && styles.live}>{time}</Text>}
-          {timeNote && <Text variant="bodySmall" style={common.muted}>{timeNote}</Text>}
+          {time && (
+            <Text variant="titleSmall" style={isLive && styles.live}>
+              {time}
+            </Text>
+          )}
+          {timeNote && (
+            <Text variant="bodySmall" style={common.muted}>
+              {timeNote}
+            </Text>
+          )}
         </View>
       </View>
     </TouchableRipple>

@@ -54,25 +54,27 @@ const withRail = (rows, drivenTo, color) =>
 export const describeTimeline = (outlook, ride) => {
   const trip = timelineTripOf(outlook);
 
-  const rows = timelineOf(outlook, ride.stops).flatMap(({ stop, arrival, busesAt, busesBefore }) => [
-    ...busesBefore.map((bus) => ({
-      id: bus.trip.id,
-      isReached: bus.trip === trip,
-      mark: markOfBus(bus),
-      text: i18n.t('tracking.busBefore', { ...aboutBus(bus), stop: stop.name }),
-    })),
-    {
-      id: stop.id,
-      stopId: stop.id,
-      isReached: arrival?.stopsAway === 0,
-      name: stop.name,
-      isChosen: stop === ride.stop,
-      ...(arrival && describeTimes(arrival)),
-      ...(!trip && describeOffset(stop)),
-      ...describeUse(stop, ride),
-      ...describeBusesAt(busesAt),
-    },
-  ]);
+  const rows = timelineOf(outlook, ride.stops).flatMap(
+    ({ stop, arrival, busesAt, busesBefore }) => [
+      ...busesBefore.map((bus) => ({
+        id: bus.trip.id,
+        isReached: bus.trip === trip,
+        mark: markOfBus(bus),
+        text: i18n.t('tracking.busBefore', { ...aboutBus(bus), stop: stop.name }),
+      })),
+      {
+        id: stop.id,
+        stopId: stop.id,
+        isReached: arrival?.stopsAway === 0,
+        name: stop.name,
+        isChosen: stop === ride.stop,
+        ...(arrival && describeTimes(arrival)),
+        ...(!trip && describeOffset(stop)),
+        ...describeUse(stop, ride),
+        ...describeBusesAt(busesAt),
+      },
+    ]
+  );
 
   const drivenTo = rows.findLastIndex(({ isReached }) => isReached);
   const title = describeTrip(trip, outlook.now);
