@@ -48,6 +48,8 @@ export default defineConfig([
     files: ['{server,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  // Hermes has it, but the shared config does not list it.
+  { files: ['src/**/*.js'], languageOptions: { globals: { btoa: 'readonly' } } },
   { files: ['dev/preview/**/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['domain/**/*.js'],
