@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import ListCell from './ListCell';
 import { usePullToRefresh } from './usePullToRefresh';
 import { colors, radius, space } from '../styles/theme';
 
@@ -30,6 +31,7 @@ const LongList = ({ items, renderRow, keyOf = idOf, header, empty, pagedQuery })
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
       onEndReached={readNextPage}
