@@ -1,13 +1,1 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
-
-import { appStateAtom } from '../../../state/foreground';
-import { isLockedAtom } from '../../../state/user';
-
-/** False already at iOS's 'inactive', the last moment at which an app can change the brightness. */
-export const useIsOnShow = () => {
-  const isFocused = useIsFocused();
-  const isLocked = useAtomValue(isLockedAtom);
-  const appState = useAtomValue(appStateAtom);
-  return isFocused && !isLocked && appState === 'active';
-};
+export { useIsOnShow } from '../../../state/useIsOnShow';

@@ -10,10 +10,10 @@ import TitlePill from '../../../../components/TitlePill';
 import { formatDate } from '../../../../i18n/format';
 import { hasEnded } from '../../../../state/subscriptionRules';
 import { useToday } from '../../../../state/subscriptions';
+import { useIsOnShow } from '../../../../state/useIsOnShow';
 import common from '../../../../styles/common';
 import { colors, space } from '../../../../styles/theme';
 import { useFullBrightness } from '../useFullBrightness';
-import { useIsOnShow } from '../useIsOnShow';
 
 /** The code shows past its date too: it still boards after a renewal that this phone hasn't heard of. */
 const FullScreenPass = ({ subscription }) => {

@@ -5,8 +5,8 @@ import { Path, Svg } from 'react-native-svg';
 
 import IconButton from '../../../../components/IconButton';
 import { useDevice } from '../../../../state/device';
+import { useIsOnShow } from '../../../../state/useIsOnShow';
 import { colors, space } from '../../../../styles/theme';
-import { useIsOnShow } from '../../../rider/BoardingPass/useIsOnShow';
 
 const CORNERS =
   'M2 20V9a7 7 0 0 1 7-7h11M80 2h11a7 7 0 0 1 7 7v11M98 80v11a7 7 0 0 1-7 7H80M20 98H9a7 7 0 0 1-7-7V80';
@@ -23,7 +23,13 @@ const Viewfinder = ({ onCode, onError }) => {
       {isOnShow && <scanner.Camera isTorchOn={isTorchOn} onCode={onCode} onError={onError} />}
       <View style={[StyleSheet.absoluteFill, styles.frame]}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
-          <Path d={CORNERS} fill="none" stroke={colors.white} strokeWidth={2} strokeLinecap="round" />
+          <Path
+            d={CORNERS}
+            fill="none"
+            stroke={colors.white}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
         </Svg>
       </View>
       <IconButton
