@@ -28,7 +28,8 @@ export default {
 
   waiting: '{{number}} waiting to sync',
   waitingHint: 'Scans go by themselves once the server answers.',
-  notSaved: 'This phone could not save its scans. Keep Mahatta open until they sync, and free some space.',
+  notSaved:
+    'This phone could not save its scans. Keep Mahatta open until they sync, and free some space.',
   refused_one: 'The server refused {{count}} scan',
   refused_other: 'The server refused {{count}} scans',
   dismiss: 'Dismiss',

@@ -9,14 +9,14 @@ export const indexRoster = (roster) => ({
 });
 
 /** When the rider boarded, by the roster or else by this phone; or null. */
-export const boardingTimeOf = ({ userId, boardedAt }, { trip, log }) =>
-  boardedAt ?? log.boarded[boardingKey({ tripId: trip.id, userId })] ?? null;
+export const boardingTimeOf = ({ subscriptionId, boardedAt }, { trip, log }) =>
+  boardedAt ?? log.boarded[boardingKey({ tripId: trip.id, subscriptionId })] ?? null;
 
 export const judgeRider = (rider, { trip, log }) => {
   const scannedAt = boardingTimeOf(rider, { trip, log });
   const earlierBoarding = scannedAt ? { scannedAt } : null;
   const verdict = checkScan({ subscription: rider, trip, earlierBoarding });
-  return { ...verdict, userId: rider.userId, riderName: rider.name };
+  return { ...verdict, subscriptionId: rider.subscriptionId, riderName: rider.name };
 };
 
 const judgeUnlisted = (pass, { trip, roster, log }) => {
@@ -24,7 +24,7 @@ const judgeUnlisted = (pass, { trip, roster, log }) => {
   const boardedAt = boardingTimeOf(pass, { trip, log });
   if (boardedAt) return { result: 'already_boarded', boardedAt };
   const verdict = checkUnlistedPass({ pass, trip });
-  return { ...verdict, userId: pass.userId, listSavedAt: roster.serverTime };
+  return { ...verdict, subscriptionId: pass.subscriptionId, listSavedAt: roster.serverTime };
 };
 
 /** The phone's own verdict on a scanned code. `roster` comes from `indexRoster`. */

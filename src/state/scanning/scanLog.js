@@ -7,7 +7,7 @@ import { DAY } from '../../../domain/time.js';
  */
 export const EMPTY_LOG = { waiting: [], boarded: {}, refused: [] };
 
-export const boardingKey = ({ tripId, userId }) => `${tripId}/${userId}`;
+export const boardingKey = ({ tripId, subscriptionId }) => `${tripId}/${subscriptionId}`;
 
 export const withBoarding = (log, scan, boardedAt) => ({
   ...log,

@@ -39,7 +39,7 @@ const deliver = async (get, set, scans, { offline }) => {
   return results;
 };
 
-/** Stamps `{ tripId, userId, riderName }` and a `passToken` or `subscriptionId` as a scan. */
+/** Stamps `{ tripId, subscriptionId, riderName, passToken }` as a scan. One by name has no token. */
 export const newScanAtom = atom(null, (get, set, fields) => ({
   ...fields,
   id: get(deviceAtom).system.newId(),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Decision from './components/Decision';
@@ -13,6 +14,9 @@ const ReviewReceipt = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { data: receipts } = useReceiptsToReview();
   const receipt = receipts.find(({ id }) => id === route.params.receiptId);
+
+  // From iOS 26 a swipe anywhere goes back, and here a swipe has to move the photo.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   if (!receipt) {
     return (

@@ -36,7 +36,6 @@ export const createZoom = (onZoomedChange) => {
       jumpTo(zoomBy(view, scaleChange, { x: focalX, y: focalY }, frame))
     );
   const drag = Gesture.Pan()
-    .withTestId('drag')
     .runOnJS(true)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => jumpTo(moveBy(view, { x: changeX, y: changeY }, frame)));

@@ -12,7 +12,7 @@ const LOOKS = {
   ready: { ...CALM, icon: 'qrcode-scan' },
   checking: { ...CALM, icon: 'timer-sand' },
   boarded: { ...GREEN, icon: 'check-circle' },
-  already_boarded: { ...RED, icon: 'account-alert', titleVariant: 'headlineMedium' },
+  already_boarded: { ...RED, icon: 'account-alert', titleVariant: 'headlineSmall' },
   expired: { ...RED, icon: 'calendar-remove' },
   wrong_line: { ...RED, icon: 'bus-alert' },
   invalid: { ...RED, icon: 'close-circle' },

@@ -46,8 +46,8 @@ export const useScanner = (trip) => {
 
   const decide = (passToken) => {
     const judged = judgePass(passToken, { trip, roster, log: store.get(scanLogAtom) });
-    const { result, userId, riderName } = judged;
-    const scan = store.set(newScanAtom, { tripId: trip.id, passToken, userId, riderName });
+    const { result, subscriptionId, riderName } = judged;
+    const scan = store.set(newScanAtom, { tripId: trip.id, passToken, subscriptionId, riderName });
     const ownVerdict = { ...judged, id: scan.id };
     const needsServer = DOUBTFUL_RESULTS.includes(result) && !store.get(isOfflineAtom);
 

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import LineBadge from '../../../../components/LineBadge';
 import Row from '../../../../components/Row';
-import Tag from '../../../../components/Tag';
 import { describeMismatch } from '../../../../i18n/describeMismatch';
 import { formatMoney } from '../../../../i18n/format';
+import { colors } from '../../../../styles/theme';
 
 const PendingReceiptRow = ({ receipt, onPress }) => {
   const { t } = useTranslation();
@@ -12,15 +14,25 @@ const PendingReceiptRow = ({ receipt, onPress }) => {
   const plan = t(`common.planKinds.${planKind}`);
   const mismatch = describeMismatch(receipt);
 
+  const description = (
+    <>
+      {formatMoney(amount, currency)} · {plan}
+      {mismatch && <Text variant="labelMedium" style={styles.mismatch}>{`\n${mismatch}`}</Text>}
+    </>
+  );
+
   return (
     <Row
       title={riderName}
-      description={`${formatMoney(amount, currency)} · ${plan}`}
+      description={description}
       start={<LineBadge line={line} />}
-      end={mismatch ? <Tag tone="bad" label={mismatch} /> : undefined}
       onPress={onPress}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  mismatch: { color: colors.red },
+});
 
 export default PendingReceiptRow;

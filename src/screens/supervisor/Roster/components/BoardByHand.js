@@ -13,7 +13,7 @@ const BoardByHand = ({ rider, trip, onDismiss }) => {
   const store = useStore();
   const { haptics } = useDevice();
   const showToast = useToast();
-  const { subscriptionId, userId, name } = rider;
+  const { subscriptionId, name } = rider;
 
   const board = () => {
     const verdict = judgeRider(rider, { trip, log: store.get(scanLogAtom) });
@@ -23,7 +23,7 @@ const BoardByHand = ({ rider, trip, onDismiss }) => {
       return;
     }
     haptics.accept();
-    const scan = store.set(newScanAtom, { tripId: trip.id, subscriptionId, userId, riderName: name });
+    const scan = store.set(newScanAtom, { tripId: trip.id, subscriptionId, riderName: name });
     store.set(queueScanAtom, scan);
   };
 

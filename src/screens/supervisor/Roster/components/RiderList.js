@@ -20,9 +20,9 @@ const RiderList = ({ trip, roster, query }) => {
   const whyEmpty = riders.length === 0 ? 'noRiders' : 'noSuchRider';
 
   // A search needs all the room that the keyboard leaves.
-  const summary = query ? null : (
+  const summary = (
     <>
-      <BoardedCount trip={trip} roster={roster} />
+      {!query && <BoardedCount trip={trip} roster={roster} />}
       <RefusedScans />
     </>
   );
@@ -34,9 +34,11 @@ const RiderList = ({ trip, roster, query }) => {
       <RiderRow rider={rider} trip={trip} onBoard={() => setChosenId(id)} />
     );
 
+  // The key starts each search at its first match, however far the list was scrolled.
   return (
     <>
       <LongList
+        key={query}
         items={rosterRows(riders, query)}
         header={summary}
         empty={

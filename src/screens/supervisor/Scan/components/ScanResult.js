@@ -42,7 +42,13 @@ const ScanResult = ({ verdict, utcOffsetMinutes }) => {
 };
 
 const styles = StyleSheet.create({
-  result: { minHeight: 144, padding: space.l, borderRadius: radius.panel },
+  // Tall enough for the longest verdict and a name of two lines, so the camera under it holds still.
+  result: {
+    minHeight: 156,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderRadius: radius.panel,
+  },
 });
 
 export default ScanResult;
