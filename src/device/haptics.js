@@ -1,8 +1,15 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
+
+// Android reads this as pauses and buzzes. iOS reads only pauses, and gives one buzz of a second.
+const REFUSAL = [0, 300, 150, 300];
 
 export default {
-  accept: () => notificationAsync(NotificationFeedbackType.Success),
-  // On Android the error haptic is as faint as the success one. A refusal needs a full buzz.
-  refuse: () => Vibration.vibrate(),
+  // iOS silences haptics while the camera is on.
+  accept: () =>
+    Platform.OS === 'ios'
+      ? Vibration.vibrate()
+      : notificationAsync(NotificationFeedbackType.Success),
+  // Android's error haptic is as faint as its success one.
+  refuse: () => Vibration.vibrate(REFUSAL),
 };
