@@ -46,7 +46,12 @@ const AccountCache = ({ userId, children }) => {
   const store = useStore();
   const [cache] = useState(() => createCache(storageFor(store, userId), userId));
 
-  return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
+  // However new the saved data is, it may have changed while the app was closed.
+  return (
+    <PersistQueryClientProvider {...cache} onSuccess={() => cache.client.invalidateQueries()}>
+      {children}
+    </PersistQueryClientProvider>
+  );
 };
 
 export default AccountCache;
