@@ -7,7 +7,7 @@ import {
 } from '../../../server/tracking/progress/geometry.js';
 import { stopsOf } from '../data/routes.js';
 
-const DWELL = 35 * SECOND;
+export const DWELL = 35 * SECOND;
 // Each half hour's bus takes the next of these multiples of its timetable.
 const PACES = [1, 1.08, 1.02, 1.14];
 
