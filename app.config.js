@@ -34,7 +34,10 @@ const listPlugins = ({ androidMapKey, canUploadToSentry }) => [
   ['expo-location', locationWhileInUse],
   ['expo-notifications', { icon: NOTIFICATION_ICON, color: TEAL }],
   'expo-secure-store',
-  ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: TEAL }],
+  [
+    'expo-splash-screen',
+    { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: TEAL },
+  ],
   ['@react-native-community/datetimepicker', { android: pickerColors }],
   ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
   // This one only uploads source maps, and fails a release build that has no token for it.
@@ -62,6 +65,8 @@ export default function appConfig() {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: TEAL,
       },
+      // Without it, Android 12 and later may show the bus reminder minutes late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions,
     },
     ios: {

@@ -31,7 +31,10 @@ export const ensureDatabase = async () => {
     throw new SetupProblem(`DATABASE_URL must look like ${EXAMPLE}.`);
   }
 
-  const client = new pg.Client({ connectionString: DATABASE_URL, connectionTimeoutMillis: 5 * SECOND });
+  const client = new pg.Client({
+    connectionString: DATABASE_URL,
+    connectionTimeoutMillis: 5 * SECOND,
+  });
   try {
     await client.connect();
   } catch (error) {

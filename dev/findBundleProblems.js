@@ -6,7 +6,9 @@ const ICON_FONT = 'MaterialCommunityIcons';
 const findDevCode = ({ sources }) => sources.filter((path) => /^\/(dev|test|bench)\//.test(path));
 
 const findUnwantedFonts = ({ sources, sourcesContent }) => {
-  const appCode = sourcesContent.filter((_, index) => sources[index].startsWith('/src/')).join('\n');
+  const appCode = sourcesContent
+    .filter((_, index) => sources[index].startsWith('/src/'))
+    .join('\n');
   const isTextFontInUse = (font) => font.startsWith('IBMPlexSansArabic_') && appCode.includes(font);
 
   return sources

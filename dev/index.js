@@ -6,7 +6,12 @@ import { startExpo } from './startExpo.js';
 const startMetro = () =>
   startExpo({
     folder: new URL('..', import.meta.url),
-    flags: ['--dev-client', '--port', PORTS.METRO_PORT, PHONE_HOST === '127.0.0.1' ? '--localhost' : '--lan'],
+    flags: [
+      '--dev-client',
+      '--port',
+      PORTS.METRO_PORT,
+      PHONE_HOST === '127.0.0.1' ? '--localhost' : '--lan',
+    ],
     env: { API_URL: PHONE_API_URL, REACT_NATIVE_PACKAGER_HOSTNAME: PHONE_HOST },
   });
 

@@ -17,6 +17,8 @@ export const describeLogins = () => {
     ['Admin', university.admin.phone, company.admin.phone],
     ...otherRiders.map(riderRow),
   ];
-  const table = rows.map(([who, first, second]) => `  ${who.padEnd(26)}${first.padEnd(22)}${second}`);
+  const table = rows.map(
+    ([who, first, second]) => `  ${who.padEnd(26)}${first.padEnd(22)}${second}`
+  );
   return [`Test logins, all with the password ${DEMO_PASSWORD}`, ...table].join('\n');
 };

@@ -24,7 +24,11 @@ const SearchBox = ({ label, value, onChangeText, ...props }) => {
       }
       end={
         value ? (
-          <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+          <IconButton
+            icon="close"
+            label={t('common.clearSearch')}
+            onPress={() => onChangeText('')}
+          />
         ) : null
       }
       {...props}

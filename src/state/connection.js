@@ -42,8 +42,15 @@ export const useConnectionWatch = () => {
   const setAppState = useSetAtom(appStateAtom);
   const probeServer = useSetAtom(probeServerAtom);
 
-  useEffect(() => network.onChange((hasNetwork) => setIsOffline(!hasNetwork)), [network, setIsOffline]);
-  useEffect(() => system.onAppState(setAppState), [system, setAppState]);
+  useEffect(
+    () => network.onChange((hasNetwork) => setIsOffline(!hasNetwork)),
+    [network, setIsOffline]
+  );
+  useEffect(() => {
+    // A starting app may have become active while its first screen was being drawn.
+    setAppState(system.getAppState());
+    return system.onAppState(setAppState);
+  }, [system, setAppState]);
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
 

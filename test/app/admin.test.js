@@ -58,7 +58,9 @@ test('gives the reason and the count when a line is in use', async () => {
 test('places a stop where the map is tapped', async () => {
   const { server } = await openAdmin('Maadi', 'Stops', 'Basateen');
 
-  await act(async () => fireEvent(screen.getByTestId('place-map'), 'pick', { lat: 29.9, lng: 31.3 }));
+  await act(async () =>
+    fireEvent(screen.getByTestId('place-map'), 'pick', { lat: 29.9, lng: 31.3 })
+  );
   await press('Save');
 
   expect(bodiesSentTo(server, 'PATCH /admin/stops/:id')).toMatchObject([{ lat: 29.9, lng: 31.3 }]);

@@ -29,6 +29,7 @@ test('Android asks only for what the app uses', () => {
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'SCHEDULE_EXACT_ALARM',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',

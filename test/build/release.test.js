@@ -16,7 +16,15 @@ test('expo export stops without an API address', async () => {
 
 test('the bundling step of a native release stops at a plain HTTP address', async () => {
   const output = join(folder, 'index.bundle');
-  const args = ['export:embed', '--platform', 'android', '--dev', 'false', '--bundle-output', output];
+  const args = [
+    'export:embed',
+    '--platform',
+    'android',
+    '--dev',
+    'false',
+    '--bundle-output',
+    output,
+  ];
 
   const build = runExpo(args, { API_URL: 'http://bus.example' });
 

@@ -16,7 +16,10 @@ beforeAll(async () => {
 const [line] = university.lines;
 
 const riderWho = (story) =>
-  signInAs(server.url, university.riders.find((rider) => rider.story === story));
+  signInAs(
+    server.url,
+    university.riders.find((rider) => rider.story === story)
+  );
 
 const restartAt = (instant) => {
   clock.set(instant);
@@ -62,7 +65,9 @@ test('the supervisor has a trip to start in the last minute of the day', async (
 
   const trips = await tripsSeenBy(supervisor);
 
-  expect(trips).toContainEqual(expect.objectContaining({ date: '2027-02-16', status: 'scheduled' }));
+  expect(trips).toContainEqual(
+    expect.objectContaining({ date: '2027-02-16', status: 'scheduled' })
+  );
 });
 
 test('the demo buses leave alone a trip that the supervisor has taken over', async () => {

@@ -15,7 +15,10 @@ afterEach(() => server.stop());
 
 const addRealOrganization = (name) => {
   const admin = { name: 'Hoda Samir', phone: '+201200000001', password: PASSWORD };
-  return createOrganization({ name, type: 'company', timeZone: 'Africa/Cairo', admin }, server.services);
+  return createOrganization(
+    { name, type: 'company', timeZone: 'Africa/Cairo', admin },
+    server.services
+  );
 };
 
 const organizations = () => queryAll(server.pool, 'SELECT id, name FROM organizations');
@@ -26,15 +29,18 @@ const cutASeedShort = async () => {
   await server.pool.query('ALTER TABLE missing RENAME TO plans');
 };
 
-test.each(['Delta Textiles', company.name])('no test login joins the real data of %s', async (name) => {
-  await addRealOrganization(name);
+test.each(['Delta Textiles', company.name])(
+  'no test login joins the real data of %s',
+  async (name) => {
+    await addRealOrganization(name);
 
-  const hasDemo = await startDemoOn(server);
+    const hasDemo = await startDemoOn(server);
 
-  expect(hasDemo).toBe(false);
-  const { rows } = await server.pool.query('SELECT name FROM users');
-  expect(rows).toEqual([{ name: 'Hoda Samir' }]);
-});
+    expect(hasDemo).toBe(false);
+    const { rows } = await server.pool.query('SELECT name FROM users');
+    expect(rows).toEqual([{ name: 'Hoda Samir' }]);
+  }
+);
 
 test('a seed that was cut short is thrown away and begun again', async () => {
   await cutASeedShort();
@@ -42,7 +48,9 @@ test('a seed that was cut short is thrown away and begun again', async () => {
 
   await cutASeedShort();
 
-  expect(await organizations()).toEqual([{ name: first.name, id: expect.not.stringMatching(first.id) }]);
+  expect(await organizations()).toEqual([
+    { name: first.name, id: expect.not.stringMatching(first.id) },
+  ]);
 });
 
 test('real data added after a seed was cut short is kept', async () => {

@@ -23,7 +23,8 @@ export const company = {
   payee: 'NILEBRIDGE SOFTWARE',
   paymentNote:
     'Pay at the finance desk (building B, second floor) or deposit to account 7730415 at Al Wadi Bank, then photograph the receipt.',
-  rejectionReason: 'The receipt is for less than the fee. Pay the rest and upload both in one photo.',
+  rejectionReason:
+    'The receipt is for less than the fee. Pay the rest and upload both in one photo.',
   notices: [
     'Please have your boarding pass open before the bus pulls in.',
     'Roadworks at Dokki Square: this week the bus stops outside the metro exit on Tahrir Street.',
@@ -64,6 +65,10 @@ export const company = {
   ],
   otherRiders: [
     { name: 'Walid Sorour', phone: '01100000020', story: 'in review' },
-    ...COLLEAGUES.map((name, index) => ({ name, phone: `011000000${30 + index}`, story: 'active' })),
+    ...COLLEAGUES.map((name, index) => ({
+      name,
+      phone: `011000000${30 + index}`,
+      story: 'active',
+    })),
   ],
 };

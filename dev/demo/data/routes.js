@@ -1,5 +1,10 @@
 /** A route lists its stops, and between them the bends that keep a bus on the road. */
-export const stop = (name, scheduledOffsetMin, lat, lng) => ({ name, scheduledOffsetMin, lat, lng });
+export const stop = (name, scheduledOffsetMin, lat, lng) => ({
+  name,
+  scheduledOffsetMin,
+  lat,
+  lng,
+});
 
 export const bend = (lat, lng) => ({ lat, lng });
 

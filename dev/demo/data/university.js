@@ -83,6 +83,10 @@ export const university = {
   otherRiders: [
     { name: 'هاجر صلاح غنيم', phone: '01000000020', story: 'in review' },
     { name: 'أدهم علاء الخولي', phone: '01000000021', story: 'in review' },
-    ...CLASSMATES.map((name, index) => ({ name, phone: `010000000${30 + index}`, story: 'active' })),
+    ...CLASSMATES.map((name, index) => ({
+      name,
+      phone: `010000000${30 + index}`,
+      story: 'active',
+    })),
   ],
 };

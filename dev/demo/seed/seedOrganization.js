@@ -72,7 +72,10 @@ export const seedOrganization = async (organization, { apiUrl, services, clock }
   const lines = [];
   for (const line of organization.lines) lines.push(await seedLine(admin, line));
   const [line] = lines;
-  await admin.call('PATCH /account', { governorateId: line.governorateId, locale: organization.locale });
+  await admin.call('PATCH /account', {
+    governorateId: line.governorateId,
+    locale: organization.locale,
+  });
 
   const scene = { organization, apiUrl, services, clock, line };
   await addDispatcher(scene);

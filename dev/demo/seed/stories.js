@@ -11,7 +11,11 @@ const subscribe = ({ rider, line, pickupStop }, planKind = 'monthly') =>
     dropStopId: line.stops.at(-1).id,
   });
 
-const pay = async ({ rider, organization, clock }, subscription, amount = subscription.amountDue) => {
+const pay = async (
+  { rider, organization, clock },
+  subscription,
+  amount = subscription.amountDue
+) => {
   const reference = String(randomInt(10_000_000, 100_000_000));
   const photo = await drawReceipt({
     payee: organization.payee,

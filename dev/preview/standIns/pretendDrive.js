@@ -12,7 +12,9 @@ const planDrive = async (trip, { Authorization }) => {
     headers: { Authorization },
   });
   // A new trip sets off at once. One that is taken over carries on by its timetable.
-  const leftAt = trip.busUpdatedAt ? Math.min(Date.parse(trip.departsAt), Date.now()) : Date.now() - DWELL;
+  const leftAt = trip.busUpdatedAt
+    ? Math.min(Date.parse(trip.departsAt), Date.now())
+    : Date.now() - DWELL;
   const journey = planJourney(stops.data.items, leftAt);
   localStorage.setItem(KEY, JSON.stringify({ tripId: trip.id, journey }));
 };

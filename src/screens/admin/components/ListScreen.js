@@ -12,7 +12,9 @@ const ListScreen = ({ title, query, addLabel, onAdd, ...listProps }) => {
     <Screen
       title={title}
       scrolls={false}
-      footer={onAdd && <Button icon="plus" label={addLabel} disabled={isOffline} onPress={onAdd} />}>
+      footer={
+        onAdd && <Button icon="plus" label={addLabel} disabled={isOffline} onPress={onAdd} />
+      }>
       <Loaded queries={[query]}>{(items) => <LongList items={items} {...listProps} />}</Loaded>
     </Screen>
   );

@@ -13,7 +13,13 @@ import { useGovernorates } from '../../../state/governorates';
 import FormScreen from '../components/FormScreen';
 import { useSaveRecord } from '../components/useSaveRecord';
 
-const NEW_LINE = { name: '', number: '', governorateId: null, direction: 'to_site', color: LINE_COLORS.blue };
+const NEW_LINE = {
+  name: '',
+  number: '',
+  governorateId: null,
+  direction: 'to_site',
+  color: LINE_COLORS.blue,
+};
 
 const EditLine = ({ navigation, route }) => {
   const { line } = route.params;

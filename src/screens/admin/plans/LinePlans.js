@@ -20,7 +20,11 @@ const LinePlans = ({ navigation, route }) => {
       addLabel={t('admin.addPlan')}
       onAdd={() => navigation.navigate('EditPlan', { lineId })}
       empty={
-        <StateMessage icon="ticket-outline" title={t('admin.noPlans')} body={t('admin.noPlansHint')} />
+        <StateMessage
+          icon="ticket-outline"
+          title={t('admin.noPlans')}
+          body={t('admin.noPlansHint')}
+        />
       }
       renderRow={(plan) => (
         <Row

@@ -24,7 +24,9 @@ const LineParts = ({ line }) => {
       <Row
         icon="map-marker-outline"
         title={t('admin.stops')}
-        description={line.stopCount ? t('common.stops', { count: line.stopCount }) : t('admin.none')}
+        description={
+          line.stopCount ? t('common.stops', { count: line.stopCount }) : t('admin.none')
+        }
         onPress={open('LineStops')}
       />
       <Row
