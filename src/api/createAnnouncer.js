@@ -3,6 +3,8 @@ import pLimit from 'p-limit';
 const KEY = 'announced';
 // Far more than the server ever offers again, which is the newest 20 unread.
 const MOST_REMEMBERED = 200;
+// The expiry reminder is left to its hour, since the server raises that alert at midnight.
+const REPLACE_BUS_REMINDER = ['bus_near', 'trip_cancelled'];
 
 /** A reminder and the server's alert of the same news share an id, so only one of them is shown. */
 const newsIdOf = ({ id, kind, data }) => {
@@ -36,8 +38,8 @@ export const createAnnouncer = ({ storage, tray }) => {
   const handOver = async (alert) => {
     const id = newsIdOf(alert);
     if (isStopped || record.ids.includes(id)) return;
-    await tray.add({ ...alert, id });
-    record = { ...record, ids: [...record.ids, id].slice(-MOST_REMEMBERED) };
+    const isAdded = await tray.add({ ...alert, id });
+    if (isAdded) record = { ...record, ids: [...record.ids, id].slice(-MOST_REMEMBERED) };
   };
 
   const takeBack = async (id) => {
@@ -49,6 +51,11 @@ export const createAnnouncer = ({ storage, tray }) => {
     for (const id of await tray.listWaiting()) await takeBack(id);
   };
 
+  const takeBusReminderBack = async ({ data }) => {
+    const id = newsIdOf({ kind: 'bus_near', data });
+    if ((await tray.listWaiting()).includes(id)) await takeBack(id);
+  };
+
   const start = (userId) => {
     isStopped = false;
     return inTurn(() => {
@@ -56,12 +63,10 @@ export const createAnnouncer = ({ storage, tray }) => {
     });
   };
 
-  /** Shows an inbox item, in the place of any reminder of the same news that is still waiting. */
   const announce = (item, now) =>
     inTurn(async () => {
       if (hasExpired(item, now)) return;
-      const id = newsIdOf(item);
-      if ((await tray.listWaiting()).includes(id)) await takeBack(id);
+      if (REPLACE_BUS_REMINDER.includes(item.kind)) await takeBusReminderBack(item);
       await handOver(item);
     });
 

@@ -34,15 +34,17 @@ const triggerAt = (date) =>
     : { channelId: CHANNEL };
 
 const tray = {
+  /** Shows it at `showAt`, or at once. False if notifications are off. */
   add: async ({ id, title, body, kind, data, showAt }) => {
     // iOS can reject a notification that it is not allowed to show.
-    if ((await getPermission()) !== 'allowed') return;
+    if ((await getPermission()) !== 'allowed') return false;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       // As text, because iOS keeps `data` in a property list, which can't hold null.
       content: { title, body, data: { alert: JSON.stringify({ kind, data }) } },
       trigger: triggerAt(showAt),
     });
+    return true;
   },
   listWaiting: async () => {
     const requests = await Notifications.getAllScheduledNotificationsAsync();

@@ -17,7 +17,6 @@ const readPermission = () => localStorage.getItem(KEY) ?? 'notAllowed';
 
 const show = (alert) => {
   waiting.delete(alert.id);
-  if (readPermission() !== 'allowed') return;
   notifyAsSystem({ ...alert, onPress: () => tapListeners.forEach((listener) => listener(alert)) });
 };
 
@@ -27,7 +26,12 @@ setInterval(() => {
 }, SECOND);
 
 const tray = {
-  add: async (alert) => (alert.showAt ? waiting.set(alert.id, alert) : show(alert)),
+  add: async (alert) => {
+    if (readPermission() !== 'allowed') return false;
+    if (alert.showAt) waiting.set(alert.id, alert);
+    else show(alert);
+    return true;
+  },
   listWaiting: async () => [...waiting.keys()],
   cancel: async (id) => waiting.delete(id),
   clear: async () => notifyAsSystem(null),

@@ -10,7 +10,8 @@ export default {
   emptyHint: 'News of your trips and subscriptions will be kept here.',
 
   bannerTitle: 'Notifications are off',
-  bannerText: 'Allow them to hear when your subscription is active or your supervisor makes a change.',
+  bannerText:
+    'Allow them to hear when your subscription is active or your supervisor makes a change.',
   allow: 'Allow',
   later: 'Later',
 
@@ -23,7 +24,8 @@ export default {
   },
   busAlert: 'When my bus is near',
   alertMe: 'Alert me',
-  busAlertHint: 'One alert a trip, before the bus reaches your pickup stop. It is surest if you open Mahatta once the trip has started.',
+  busAlertHint:
+    'One alert a trip, before the bus reaches your pickup stop. To get it on time, open Mahatta once after the trip starts.',
   busAlertChoices: { 0: 'Off', 5: '5 minutes before', 10: '10 minutes before' },
 
   busComing: 'Your bus is on its way to {{stop}}',

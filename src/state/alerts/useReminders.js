@@ -41,5 +41,14 @@ export const useReminders = () => {
       .map(({ dueAt, ...alert }) => ({ ...alert, showAt: Date.now() + (dueAt - now) }));
 
     notifications.announcer.setReminders(reminders).catch(reportCrash);
-  }, [subscriptions, isAllowed, isForeground, user, store, queryClient, notifications, reportCrash]);
+  }, [
+    subscriptions,
+    isAllowed,
+    isForeground,
+    user,
+    store,
+    queryClient,
+    notifications,
+    reportCrash,
+  ]);
 };

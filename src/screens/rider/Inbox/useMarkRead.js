@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useWrite } from '../../../state/api';
 import { useIsOffline } from '../../../state/connection';
-import { useIsOnShow } from '../BoardingPass/useIsOnShow';
+import { useIsOnShow } from '../../../state/useIsOnShow';
 
 /** Tells the server that the items on show are read. Gives `isNew(item)`, which holds all visit. */
 export const useMarkRead = (items) => {

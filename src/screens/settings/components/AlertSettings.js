@@ -31,7 +31,9 @@ const AlertSettings = () => {
         description={t(`alerts.busAlertChoices.${busAlertMinutes}`)}
         onPress={() => setIsChoosing(true)}
       />
-      {isChoosing && <BusAlertDialog busAlertMinutes={busAlertMinutes} onDismiss={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <BusAlertDialog busAlertMinutes={busAlertMinutes} onDismiss={() => setIsChoosing(false)} />
+      )}
     </Panel>
   );
 };

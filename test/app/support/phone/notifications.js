@@ -8,8 +8,9 @@ export const createFakeNotifications = ({ secureStore, server, storage }, pushGa
 
   const tray = {
     add: async (alert) => {
-      if (notifications.permission !== 'allowed') return;
+      if (notifications.permission !== 'allowed') return false;
       (alert.showAt ? notifications.waiting : notifications.shown).push(alert);
+      return true;
     },
     listWaiting: async () => notifications.waiting.map(({ id }) => id),
     cancel: async (id) => {
