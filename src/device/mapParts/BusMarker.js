@@ -1,14 +1,13 @@
 import { memo, useEffect, useRef, useState } from 'react';
 
 import PictureMarker from './PictureMarker';
-import { toCoordinate } from './mapSettings';
+import { LAYERS, toCoordinate } from './mapSettings';
 import arrow from '../../../assets/markers/bus.png';
 import parkedBus from '../../../assets/markers/parked-bus.png';
 import { SECOND } from '../../../domain/time';
 
 // Apple Maps drops any fraction of a second.
 const GLIDE_TIME = 2 * SECOND;
-const ABOVE_STOPS = 10;
 
 const BusMarker = ({ id, lat, lng, heading, isStale }) => {
   const marker = useRef(null);
@@ -30,7 +29,7 @@ const BusMarker = ({ id, lat, lng, heading, isStale }) => {
       picture={heading === null ? parkedBus : arrow}
       rotation={heading ?? 0}
       opacity={isStale ? 0.5 : 1}
-      zIndex={ABOVE_STOPS}
+      zIndex={LAYERS.bus}
     />
   );
 };

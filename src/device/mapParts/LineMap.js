@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import MapView from 'react-native-maps';
 
-import BusMarker from './BusMarker';
-import StopMarkers from './StopMarkers';
+import LineMarkers from './LineMarkers';
 import { PLAIN_MAP, toRegion } from './mapSettings';
 import common from '../../styles/common';
 
@@ -13,7 +12,7 @@ const MOVE_TIME = 1000;
 // Google Maps throws if padding leaves it no room to frame anything.
 const MOST_PADDED_SHARE = { top: 0.3, bottom: 0.55 };
 
-const LineMap = ({ buses, frame, isFollowing, padding, onTouch, ...stopProps }) => {
+const LineMap = ({ frame, isFollowing, padding, onTouch, ...markers }) => {
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() => toRegion(frame));
@@ -40,10 +39,7 @@ const LineMap = ({ buses, frame, isFollowing, padding, onTouch, ...stopProps }) 
         // Padding crashes Android's map before it is ready.
         mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
         onMapReady={() => setIsReady(true)}>
-        <StopMarkers {...stopProps} />
-        {buses.map((bus) => (
-          <BusMarker key={bus.id} {...bus} />
-        ))}
+        <LineMarkers {...markers} />
       </MapView>
     </View>
   );

@@ -1,14 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
 
 import PictureMarker from './PictureMarker';
 import StopMarkers from './StopMarkers';
-import { PLAIN_MAP, toCoordinate, toRegion } from './mapSettings';
+import { keyOfGroup, LAYERS, PLAIN_MAP, toCoordinate, toRegion } from './mapSettings';
 import ownStop from '../../../assets/markers/own-stop.png';
 import { frameForPlacing } from '../../state/tracking/mapContents';
-
-const ABOVE_STOPS = 10;
 
 /** A tap picks a place among a line's `stops`. The map moves to `place`, picked or typed. */
 const PlaceMap = ({ place, stops, onPick }) => {
@@ -33,10 +31,16 @@ const PlaceMap = ({ place, stops, onPick }) => {
       initialRegion={initialRegion}
       onMapReady={() => setIsReady(true)}
       onPress={pick}>
-      <StopMarkers stops={stops} />
-      {place && (
-        <PictureMarker coordinate={toCoordinate(place)} picture={ownStop} zIndex={ABOVE_STOPS} />
-      )}
+      <Fragment key={keyOfGroup(stops)}>
+        <StopMarkers stops={stops} />
+        {place && (
+          <PictureMarker
+            coordinate={toCoordinate(place)}
+            picture={ownStop}
+            zIndex={LAYERS.ownStop}
+          />
+        )}
+      </Fragment>
     </MapView>
   );
 };

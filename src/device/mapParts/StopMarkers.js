@@ -1,17 +1,13 @@
 import { memo } from 'react';
 
 import PictureMarker from './PictureMarker';
-import { toCoordinate } from './mapSettings';
+import { LAYERS, toCoordinate } from './mapSettings';
 import chosenStop from '../../../assets/markers/chosen-stop.png';
 import ownStop from '../../../assets/markers/own-stop.png';
 import plainStop from '../../../assets/markers/stop.png';
 import { kindOfStop } from '../../state/tracking/mapContents';
 
-const LOOKS = {
-  plain: { picture: plainStop, zIndex: 1 },
-  chosen: { picture: chosenStop, zIndex: 2 },
-  own: { picture: ownStop, zIndex: 3 },
-};
+const PICTURES = { plain: plainStop, chosen: chosenStop, own: ownStop };
 
 const StopMarkers = ({ stops, ownStopId, chosenStopId, onPressStop }) =>
   stops.map((stop) => (
@@ -20,7 +16,8 @@ const StopMarkers = ({ stops, ownStopId, chosenStopId, onPressStop }) =>
       identifier={stop.id}
       coordinate={toCoordinate(stop)}
       onPress={() => onPressStop?.(stop.id)}
-      {...LOOKS[kindOfStop(stop, { ownStopId, chosenStopId })]}
+      picture={PICTURES[kindOfStop(stop, { ownStopId, chosenStopId })]}
+      zIndex={stop.id === ownStopId ? LAYERS.ownStop : LAYERS.stop}
     />
   ));
 

@@ -123,6 +123,28 @@ describe('the markers', () => {
     });
   }
 
+  test('choosing a stop reorders no marker, which Android would lose track of', () => {
+    drawReadyMap();
+    const layers = () => STOPS.map(({ id }) => screen.getByTestId(id).props.zIndex);
+    const layersBefore = layers();
+
+    screen.rerender(lineMap({ chosenStopId: STOPS[1].id }));
+
+    expect(layers()).toEqual(layersBefore);
+  });
+
+  test.each([
+    ['bus', { buses: [{ ...BUS, id: 'earlier' }, BUS] }],
+    ['stop', { stops: [...STOPS, { ...STOPS[0], id: 'added' }] }],
+  ])('a new %s is not inserted before a marker that is on the map', (_, changes) => {
+    drawReadyMap();
+    const markerBefore = screen.getByTestId('bus');
+
+    screen.rerender(lineMap(changes));
+
+    expect(screen.getByTestId('bus')).not.toBe(markerBefore);
+  });
+
   test('a tapped stop gives its id', () => {
     drawReadyMap();
 
