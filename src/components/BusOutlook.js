@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import Tag from './Tag';
+import BusHeadline from './BusHeadline';
 import { describeOutlook } from '../i18n/describeOutlook';
 import common from '../styles/common';
 import { colors, space } from '../styles/theme';
 
 const SOURCE_ICONS = { live: 'access-point', saved: 'history', offline: 'cloud-off-outline' };
-const LARGEST_HEADLINE_SCALE = 1.4;
 
 /** When the bus comes to one stop and how fresh that is, for an amber ground. */
 const BusOutlook = ({ outlook, isOwnStop, dropOff }) => {
@@ -16,15 +15,7 @@ const BusOutlook = ({ outlook, isOwnStop, dropOff }) => {
 
   return (
     <View accessible>
-      <View style={[common.wrap, styles.headline]}>
-        <Text
-          variant={figure ? 'displaySmall' : 'titleLarge'}
-          maxFontSizeMultiplier={LARGEST_HEADLINE_SCALE}
-          style={common.shrink}>
-          {figure ?? title}
-        </Text>
-        {tag && <Tag {...tag} />}
-      </View>
+      <BusHeadline state={outlook.state} figure={figure} title={title} tag={tag} />
       {details.map((detail) => (
         <Text key={detail} variant="bodyLarge" numberOfLines={3}>
           {detail}
@@ -43,7 +34,6 @@ const BusOutlook = ({ outlook, isOwnStop, dropOff }) => {
 };
 
 const styles = StyleSheet.create({
-  headline: { justifyContent: 'space-between', rowGap: 0 },
   freshness: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
 });
 

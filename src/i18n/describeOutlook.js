@@ -1,20 +1,13 @@
 import i18n from '.';
+import { describeAge } from './describeAge';
 import { formatDay } from './format';
-import { dateAt, DAY, daysBetween, HOUR, MINUTE, SECOND, timeAt } from '../../domain/time';
+import { dateAt, daysBetween, HOUR, timeAt } from '../../domain/time';
 import { arrivalOf, hasPosition, isTracked, leavesAt } from '../state/tracking/arrival';
 
 const ON_TIME_MINUTES = 1;
 const SAME_NIGHT = 3 * HOUR;
-const JUST_NOW = 3 * SECOND;
-const AGE_UNITS = Object.entries({ days: DAY, hours: HOUR, minutes: MINUTE, seconds: SECOND });
 
 const t = (key, values) => i18n.t(key, values);
-
-const describeAge = (age) => {
-  if (age < JUST_NOW) return t('tracking.justNow');
-  const [unit, length] = AGE_UNITS.find(([, each]) => age >= each);
-  return t(`tracking.ago.${unit}`, { count: Math.floor(age / length) });
-};
 
 /** "07:10" for today or later tonight, and with its day otherwise. */
 export const describeMoment = (at, utcOffsetMinutes, now) => {

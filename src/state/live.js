@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useApi } from './api';
 import { serverNow, useNow } from './clock';
 import { probeServerAtom } from './connection';
-import { socketAtom } from './socket';
+import { socketAtom, useSocketEvent } from './socket';
 import { hasTrip, withAnswer, withPush } from './tracking/mergeLive';
 import { useUser } from './user';
 import { SHARING_INTERVAL } from '../../domain/position';
@@ -75,6 +75,17 @@ const useRefetchAtMidnight = ({ data, refetch }) => {
   }, [isOfAnotherDay, refetch]);
 };
 
+const useEditedStops = (lineId) => {
+  const queryClient = useQueryClient();
+  useSocketEvent('line:changed', (change) => {
+    if (change.lineId !== lineId) return;
+    queryClient.invalidateQueries(
+      { queryKey: [`/lines/${lineId}/stops`] },
+      { cancelRefetch: false }
+    );
+  });
+};
+
 /** The query of a line's live trips. The socket keeps it fresh (`isPushed`), or else polling does. */
 export const useLiveLine = (lineId) => {
   const callApi = useApi();
@@ -90,6 +101,7 @@ export const useLiveLine = (lineId) => {
     meta: { savedFor: SAVED_FOR },
   });
   useRefetchAtMidnight(query);
+  useEditedStops(lineId);
 
   return { ...query, isPushed };
 };

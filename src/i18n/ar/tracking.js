@@ -89,7 +89,7 @@ export default {
 
   comingBuses: 'الحافلات القادمة',
   sources: {
-    live: 'مباشر',
+    live: 'مباشر · {{wait}}',
     here: 'في المحطة',
     waiting: 'مباشر',
     stale: 'آخر تقدير',
@@ -103,6 +103,7 @@ export default {
   tripOf: 'موعد تحرك الرحلة: {{when}}',
   offsets: 'الجدول، بالدقائق بعد التحرك',
   offset: 'بعد {{minutes}} د',
+  departure: 'البداية',
   pickup: 'محطة الركوب',
   dropOff: 'محطة النزول',
   stopPassed: 'مرّت',
@@ -112,6 +113,7 @@ export default {
   busBefore_stale: 'آخر ظهور لحافلة {{time}} كان قبل {{stop}}',
   noStops: 'لا توجد محطات لهذا الخط بعد',
   noStopsHint: 'اختر خطًا آخر من الأعلى.',
+  myStop: 'محطتي',
   recentre: 'إعادة التوسيط',
 
   changeLine: '{{name}}. تغيير الخط',

@@ -61,7 +61,7 @@ export default {
 
   comingBuses: 'Coming buses',
   sources: {
-    live: 'Live',
+    live: 'Live · {{wait}}',
     here: 'At the stop',
     waiting: 'Live',
     stale: 'Last estimate',
@@ -75,6 +75,7 @@ export default {
   tripOf: 'Trip leaving {{when}}',
   offsets: 'Timetable, in minutes after leaving',
   offset: '+{{minutes}} min',
+  departure: 'Start',
   pickup: 'Your pickup',
   dropOff: 'Your drop-off',
   stopPassed: 'Passed',
@@ -84,6 +85,7 @@ export default {
   busBefore_stale: '{{time}} bus, last seen before {{stop}}',
   noStops: 'This line has no stops yet',
   noStopsHint: 'Choose another line above.',
+  myStop: 'My stop',
   recentre: 'Recentre',
 
   changeLine: '{{name}}. Change line',

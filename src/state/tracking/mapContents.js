@@ -18,9 +18,13 @@ export const frameAround = (places) => {
   return { lat, lng, latSpan, lngSpan };
 };
 
-/** The stop with the bus that the sheet speaks of, or the whole line when there is none to see. */
+// A whole line is often so long that its stops in town would be drawn on top of each other.
+const wayTo = (stop, stops) =>
+  stop === stops[0] ? stops : stops.slice(0, stops.indexOf(stop) + 1);
+
+/** The stop with the bus that the sheet speaks of, or else with the way that a bus will come. */
 export const frameFor = ({ lead }, stop, stops) => {
-  if (!lead || !hasPosition(lead.trip)) return frameAround(stops);
+  if (!lead || !hasPosition(lead.trip)) return frameAround(wayTo(stop, stops));
   // With the stop behind the bus in view, the map holds still and the bus is seen to advance.
   const lastCall = lead.trip.stops.findLast(({ passed }) => passed);
   const behind = stops.filter(({ id }) => id === lastCall?.stopId);

@@ -55,8 +55,14 @@ describe('the frame of the map', () => {
     expect(STOPS.filter(isIn(frame))).toEqual([B, C]);
   });
 
-  test('holds the whole line when there is no bus', () => {
+  test('holds the way to the stop when there is no bus', () => {
     const frame = frameFor(outlookAt('06:45', []), C, STOPS);
+
+    expect(STOPS.filter(isIn(frame))).toEqual([A, B, C]);
+  });
+
+  test('holds the whole line from its first stop when there is no bus', () => {
+    const frame = frameFor(outlookAt('06:45', []), A, STOPS);
 
     expect(STOPS.filter(isIn(frame))).toEqual(STOPS);
   });

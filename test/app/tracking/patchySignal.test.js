@@ -45,6 +45,15 @@ describe('when the live call fails', () => {
   });
 });
 
+test('no bus is called live while the phone is offline', async () => {
+  const world = await watchingAt('07:02', [pastA()]);
+
+  await loseSignal(world);
+
+  expect(screen.getByText('Last estimate')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Live/)).not.toBeOnTheScreen();
+});
+
 describe('in the background', () => {
   test('the one socket rests', async () => {
     const { phone, server } = await watchingAt('07:02', [pastA()]);

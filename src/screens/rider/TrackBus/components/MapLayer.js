@@ -1,33 +1,24 @@
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import MapButton from './MapButton';
 import StaleLabels from './StaleLabels';
-import Button from '../../../../components/Button';
+import { useFollowing } from './useFollowing';
 import OfflineLabel from '../../../../components/OfflineLabel';
 import { useDevice } from '../../../../state/device';
 import { busesOf, frameFor } from '../../../../state/tracking/mapContents';
-import { colors, floatingShadow, radius, space } from '../../../../styles/theme';
+import common from '../../../../styles/common';
+import { space } from '../../../../styles/theme';
 
-/** The map and what floats on it. It follows the bus until it is touched. */
+/** The map and what floats on it. */
 const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
   const { t } = useTranslation();
   const { LineMap } = useDevice().maps;
   const bottom = sheetHeight + useSafeAreaInsets().bottom;
   const { stop, stops, pickup, chooseStop } = ride;
   const buses = busesOf(outlook);
-
-  // A stop that is chosen anywhere but on the map may be out of sight, so the map follows again.
-  const [touchedAtStopId, setTouchedAtStopId] = useState(null);
-  if (touchedAtStopId && touchedAtStopId !== stop.id) setTouchedAtStopId(null);
-  const chooseOnMap = useCallback(
-    (stopId) => {
-      chooseStop(stopId);
-      setTouchedAtStopId(stopId);
-    },
-    [chooseStop]
-  );
+  const { isFollowing, follow, hold, chooseOnMap } = useFollowing(ride);
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -37,24 +28,30 @@ const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
         chosenStopId={stop.id}
         buses={buses}
         frame={frameFor(outlook, stop, stops)}
-        isFollowing={!touchedAtStopId}
+        isFollowing={isFollowing}
         padding={{ top, bottom }}
-        onTouch={() => setTouchedAtStopId(stop.id)}
+        onTouch={hold}
         onPressStop={chooseOnMap}
       />
       <View style={[styles.overlay, { top, bottom }]}>
         <OfflineLabel />
         <StaleLabels buses={buses} />
-        {touchedAtStopId && (
-          <View style={styles.recentre}>
-            <Button
-              kind="text"
+        <View style={[common.wrap, styles.buttons]}>
+          {pickup && stop !== pickup && (
+            <MapButton
+              icon="bus-stop"
+              label={t('tracking.myStop')}
+              onPress={() => chooseStop(pickup.id)}
+            />
+          )}
+          {!isFollowing && (
+            <MapButton
               icon="image-filter-center-focus"
               label={t('tracking.recentre')}
-              onPress={() => setTouchedAtStopId(null)}
+              onPress={follow}
             />
-          </View>
-        )}
+          )}
+        </View>
       </View>
     </View>
   );
@@ -63,13 +60,13 @@ const MapLayer = ({ ride, outlook, top, sheetHeight }) => {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
   // High enough to leave the map's own credit in sight.
-  recentre: {
-    ...floatingShadow,
+  buttons: {
     position: 'absolute',
+    start: space.l,
     end: space.l,
     bottom: space.xxl,
-    borderRadius: radius.round,
-    backgroundColor: colors.surface,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
   },
 });
 

@@ -56,7 +56,7 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
           <BusOutlook outlook={outlook} isOwnStop={stop === pickup} dropOff={dropOff} />
         </TapArea>
       </View>
-      <ComingBuses arrivals={outlook.coming} />
+      <ComingBuses outlook={outlook} />
       {outlook.needsRetry && <RetryLive />}
     </>
   );

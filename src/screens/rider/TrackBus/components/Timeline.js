@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +12,15 @@ const Timeline = ({ ride, outlook, isOpen }) => {
   const insets = useSafeAreaInsets();
   const scrollView = useRef(null);
   const { title, rows, drivenTo } = describeTimeline(outlook, ride);
-
-  // It keeps up with the bus out of sight, so it opens at the bus and never moves under a finger.
-  useEffect(() => {
-    if (isOpen) return;
+  const isKnown = outlook.heardAt > 0;
+  const scrollToBus = useEffectEvent(() => {
     scrollView.current.scrollTo({ y: Math.max(drivenTo - 1, 0) * ROW_HEIGHT, animated: false });
+  });
+
+  // It starts at the bus, and keeps up with it only out of sight, so it never moves under a finger.
+  useEffect(() => scrollToBus(), [ride.line.id, isKnown]);
+  useEffect(() => {
+    if (!isOpen) scrollToBus();
   }, [isOpen, drivenTo]);
 
   return (

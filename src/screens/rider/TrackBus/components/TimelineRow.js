@@ -11,7 +11,7 @@ export const ROW_HEIGHT = 56;
 /** A stop of the timeline. Its props are plain values, so the clock redraws only what changes. */
 const TimelineRow = (props) => {
   const { stopId, name, riderNote, busNote, time, timeNote, isLive, isPassed, isChosen } = props;
-  const { above, below, ring, mark, onChoose } = props;
+  const { isPickup, above, below, ring, mark, onChoose } = props;
 
   return (
     <TouchableRipple
@@ -19,7 +19,7 @@ const TimelineRow = (props) => {
       aria-label={[name, riderNote, busNote, time, timeNote].filter(Boolean).join(', ')}
       aria-selected={isChosen}
       onPress={() => onChoose(stopId)}
-      style={isChosen && styles.chosen}>
+      style={isChosen && (isPickup ? styles.chosenPickup : styles.chosen)}>
       <View style={[common.row, styles.row]}>
         <Rail above={above} below={below} ring={ring} mark={mark} />
         <View style={styles.stop}>
@@ -56,7 +56,8 @@ const TimelineRow = (props) => {
 
 const styles = StyleSheet.create({
   row: { minHeight: ROW_HEIGHT, paddingHorizontal: space.l },
-  chosen: { backgroundColor: colors.paleAmber },
+  chosen: { backgroundColor: colors.paleTeal },
+  chosenPickup: { backgroundColor: colors.paleAmber },
   stop: { flex: 1, paddingVertical: space.xs },
   riderNote: { color: colors.darkAmber },
   busNote: { color: colors.teal },

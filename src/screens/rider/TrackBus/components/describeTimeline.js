@@ -17,12 +17,13 @@ const describeTimes = ({ state, time, minutes, isLive }) => {
   return { isLive, time, timeNote: isLive && i18n.t('common.minutes', { count: minutes }) };
 };
 
-const describeOffset = (stop) => ({
-  time: i18n.t('tracking.offset', { minutes: stop.scheduledOffsetMin }),
+const describeOffset = ({ scheduledOffsetMin: minutes }) => ({
+  time: minutes > 0 ? i18n.t('tracking.offset', { minutes }) : i18n.t('tracking.departure'),
 });
 
 const describeUse = (stop, { pickup, dropOff }) => {
-  if (stop === pickup) return { mark: 'ownStop', riderNote: i18n.t('tracking.pickup') };
+  if (stop === pickup)
+    return { isPickup: true, mark: 'ownStop', riderNote: i18n.t('tracking.pickup') };
   return { mark: 'stop', riderNote: stop === dropOff && i18n.t('tracking.dropOff') };
 };
 
