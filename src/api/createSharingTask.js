@@ -1,5 +1,6 @@
 import { sendRequest } from './sendRequest';
 import { isDue, isForgotten, isPrecise, newestOf, toPosition } from './sharingRules';
+import { throwNotSaved } from './throwNotSaved';
 import { SECOND } from '../../domain/time';
 
 const KEY = 'sharing';
@@ -42,11 +43,7 @@ export const createSharingTask = ({ secureStore, server, startUpdates, stopUpdat
 
   const keep = async (sharing) => {
     announce(sharing);
-    try {
-      await secureStore.set(KEY, JSON.stringify(sharing));
-    } catch (cause) {
-      throw Object.assign(new Error('Could not save', { cause }), { code: 'not_saved' });
-    }
+    await secureStore.set(KEY, JSON.stringify(sharing)).catch(throwNotSaved);
   };
 
   const stop = async () => {

@@ -1,7 +1,6 @@
-import { SHARING_INTERVAL } from '../../domain/position';
+import { SHARING_INTERVAL, WORST_ACCURACY_M } from '../../domain/position';
 import { MINUTE } from '../../domain/time';
 
-const WORST_ACCURACY_M = 200;
 // Android's fixes can come a little early, and skipping one would double the gap.
 const SHORTEST_GAP = 0.9 * SHARING_INTERVAL;
 const LONGEST_GAP_IN_SIGNAL = 10 * MINUTE;

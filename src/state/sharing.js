@@ -8,7 +8,7 @@ import { useTellEnds } from './onTrip/ending';
 import { useLocationUpdates } from './onTrip/locationUpdates';
 import { ownSharingAtom, useOwnTripId } from './onTrip/ownSharing';
 import { showErrorAtom } from './toast';
-import { useTodayTrips } from './trips';
+import { useRereadTripsAfterSharing, useTodayTrips } from './trips';
 import { MINUTE } from '../../domain/time';
 import { isForgotten } from '../api/sharingRules';
 
@@ -45,5 +45,6 @@ const useOwnTripWatch = () => {
 export const useSharingUpkeep = () => {
   useLocationUpdates();
   useOwnTripWatch();
+  useRereadTripsAfterSharing();
   useTellEnds();
 };

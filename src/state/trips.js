@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { callApiAtom } from './api';
 import { deviceAtom } from './device';
-import { ownSharingAtom } from './onTrip/ownSharing';
+import { ownSharingAtom, useOwnTripId } from './onTrip/ownSharing';
 import { savedForAccount } from './saved';
 import { showErrorAtom } from './toast';
 import { userIdAtom } from './user';
@@ -50,6 +50,16 @@ export const useTodayTrips = (options) => {
     [untoldEnds]
   );
   return useQuery({ queryKey: [PATH], queryFn: () => readTrips(), select, ...options });
+};
+
+/** Sharing that stops by itself means that the trip was ended or taken over, so the list is old. */
+export const useRereadTripsAfterSharing = () => {
+  const queryClient = useQueryClient();
+  const isSharing = useOwnTripId() !== null;
+
+  useEffect(() => {
+    if (!isSharing) queryClient.invalidateQueries({ queryKey: [PATH] }, { cancelRefetch: false });
+  }, [isSharing, queryClient]);
 };
 
 /** Lists a change as soon as the server has made it, in case the signal fails before the next read. */

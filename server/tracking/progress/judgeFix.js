@@ -1,7 +1,7 @@
 import { metresBetween } from './geometry.js';
+import { WORST_ACCURACY_M } from '../../../domain/position.js';
 import { SECOND } from '../../../domain/time.js';
 
-const WORST_ACCURACY_M = 200;
 const TOP_SPEED_M_PER_S = 45;
 const GPS_SCATTER_M = 250;
 const FIXES_TO_BELIEVE_A_JUMP = 3;

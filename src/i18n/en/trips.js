@@ -12,7 +12,6 @@ export default {
     missed: 'Never started',
     over: 'Finished',
   },
-  overdue: 'Not started yet, was due {{time}}',
   endUntold: 'Riders will see the end when the signal is back',
 
   scan: 'Scan',
@@ -47,10 +46,11 @@ export default {
   },
   seen: 'Riders can see the bus',
   unseen: "Riders can't see the bus",
+  unseenYet: "Riders can't see the bus yet",
   lastSent: 'Last sent {{age}}',
   sharing: {
     live: 'You can lock the phone.',
-    finding: 'Finding where the bus is…',
+    finding: 'Finding its position. Keep the phone near a window.',
     noSignal: 'There is no connection. Sharing carries on by itself when it is back.',
     noFix: 'Keep the phone near a window, and turn battery saver off.',
     notAllowed: 'Allow Mahatta to use your location during the trip.',

@@ -9,7 +9,7 @@ const OverdueTag = ({ trip }) => {
   const now = useNow(MINUTE);
   if (now < Date.parse(trip.departsAt) + MINUTE) return null;
 
-  const label = t('trips.overdue', { time: trip.departAt });
+  const label = t('tracking.overdue', { time: trip.departAt });
   return <Tag tone="warning" icon="clock-alert-outline" label={label} />;
 };
 

@@ -4,9 +4,8 @@ import { Text } from 'react-native-paper';
 
 import LocationRemedy from './LocationRemedy';
 import StartButton from './StartButton';
-import { MINUTE, SECOND } from '../../../../../domain/time';
 import Note from '../../../../components/Note';
-import i18n from '../../../../i18n';
+import { describeAge } from '../../../../i18n/describeAge';
 import { useNow } from '../../../../state/clock';
 import { useIsOffline } from '../../../../state/connection';
 import { locationProblemAtom } from '../../../../state/onTrip/locationUpdates';
@@ -15,14 +14,10 @@ import { useUser } from '../../../../state/user';
 import common from '../../../../styles/common';
 import { sharingStatus } from '../sharingStatus';
 
-const describeAge = (age) =>
-  age < MINUTE
-    ? i18n.t('tracking.ago.seconds', { count: Math.max(Math.floor(age / SECOND), 1) })
-    : i18n.t('tracking.ago.minutes', { count: Math.floor(age / MINUTE) });
-
-const lookOf = (isSeen, t) => {
+const lookOf = ({ isSeen, reason }, t) => {
   if (isSeen === null) return { tone: 'neutral', icon: 'cellphone-marker' };
   if (isSeen) return { tone: 'good', icon: 'access-point', title: t('trips.seen') };
+  if (reason === 'finding') return { icon: 'crosshairs-gps', title: t('trips.unseenYet') };
   return { tone: 'warning', icon: 'map-marker-off-outline', title: t('trips.unseen') };
 };
 
@@ -43,7 +38,7 @@ const SharingNote = ({ trip }) => {
   return (
     <>
       <Note
-        {...lookOf(isSeen, t)}
+        {...lookOf({ isSeen, reason }, t)}
         text={t(`trips.sharing.${reason}`, { name: trip.sharedBy?.name })}>
         {isOwn ? (
           problem && <LocationRemedy problem={problem} />

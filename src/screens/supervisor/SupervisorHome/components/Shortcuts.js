@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import Panel from '../../../../components/Panel';
 import ReviewReceiptsRow from '../../../../components/ReviewReceiptsRow';
@@ -10,26 +12,27 @@ import { useUser } from '../../../../state/user';
 const Shortcuts = ({ offersUpdate }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { role } = useUser();
+  const isAdmin = useUser().role === 'admin';
+
+  const shortcuts = [
+    offersUpdate && {
+      screen: 'PostUpdate',
+      icon: 'bullhorn-outline',
+      title: t('trips.postUpdate'),
+    },
+    { screen: 'Home', icon: 'seat-passenger', title: t('trips.myRides') },
+    isAdmin && { screen: 'Admin', icon: 'shield-account-outline', title: t('admin.title') },
+  ].filter(Boolean);
 
   return (
     <Panel holdsRows>
       <ReviewReceiptsRow />
-      {offersUpdate && (
-        <Row
-          icon="bullhorn-outline"
-          title={t('trips.postUpdate')}
-          onPress={() => navigate('PostUpdate')}
-        />
-      )}
-      <Row icon="seat-passenger" title={t('trips.myRides')} onPress={() => navigate('Home')} />
-      {role === 'admin' && (
-        <Row
-          icon="shield-account-outline"
-          title={t('admin.title')}
-          onPress={() => navigate('Admin')}
-        />
-      )}
+      {shortcuts.map(({ screen, icon, title }) => (
+        <Fragment key={screen}>
+          <Divider />
+          <Row icon={icon} title={title} onPress={() => navigate(screen)} />
+        </Fragment>
+      ))}
     </Panel>
   );
 };
