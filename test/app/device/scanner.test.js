@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Platform, Vibration } from 'react-native';
 
 import haptics from '../../../src/device/haptics';
@@ -10,6 +11,7 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 afterEach(() => jest.clearAllMocks());
 
@@ -41,6 +43,12 @@ describe('the camera', () => {
     render(<scanner.Camera isTorchOn />);
 
     expect(screen.root).toHaveProp('enableTorch', true);
+  });
+
+  test('keeps the screen awake', () => {
+    render(<scanner.Camera />);
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   test('reports that it could not start', () => {
