@@ -1,1 +1,0 @@
-export { useIsOnShow } from '../../../state/useIsOnShow';
