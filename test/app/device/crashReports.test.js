@@ -22,6 +22,9 @@ const native = {
   setContext: () => {},
 };
 
+// Without Hermes, Sentry replaces Promise with one that stands still under Jest's fake timers.
+global.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: () => {} };
+
 // Sentry looks for its native module and starts a timer as it loads.
 NativeModules.RNSentry = native;
 jest.useFakeTimers();
