@@ -11,6 +11,9 @@ const GUARDED = {
   requireAuthentication: true,
 };
 
+// BiometricPrompt.ERROR_CANCELED: the screen went off, or the app was left.
+const CANCELED_BY_ANDROID = '(code: 5)';
+
 // Android lists a face sensor even where it is too weak to guard anything.
 const hasFaceId = async () => {
   if (Platform.OS !== 'ios') return false;
@@ -37,6 +40,7 @@ const passingProblemOr = async (otherwise) => {
 // Each platform has one error code for all of these, so only the message tells them apart.
 const problemBehind = async ({ message }) => {
   if (message.includes('User canceled')) return 'cancelled';
+  if (message.includes(CANCELED_BY_ANDROID)) return 'cancelled';
   if (message.includes('Lockout')) return 'lockedOut';
   return passingProblemOr('failed');
 };

@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 
 import { deviceAtom } from './device';
 import { userIdAtom } from './user';
+import { throwNotSaved } from '../api/throwNotSaved';
 
 const PREFIX = 'saved/';
 
@@ -23,11 +24,7 @@ const savedAtom = (keyOf, initialValue) => {
     const key = keyOf(get);
     const value = typeof update === 'function' ? update(read(get)) : update;
     set(savedValuesAtom, (values) => ({ ...values, [key]: value }));
-    try {
-      await get(deviceAtom).storage.setItem(key, JSON.stringify(value));
-    } catch (cause) {
-      throw Object.assign(new Error('Could not save', { cause }), { code: 'not_saved' });
-    }
+    await get(deviceAtom).storage.setItem(key, JSON.stringify(value)).catch(throwNotSaved);
   };
 
   return atom(read, write);

@@ -63,7 +63,7 @@ export default {
   useFingerprint: 'الدخول بالبصمة',
   useFingerprint_face: 'الدخول ببصمة الوجه',
   usePassword: 'الدخول بكلمة المرور',
-  forgetPhone: 'إزالة الحساب من هذا الهاتف',
+  forgetPhone: 'إزالة من هذا الهاتف',
   forgetTitle: 'إزالة الحساب من هذا الهاتف؟',
   forgetBody: 'سيلزم إدخال كلمة المرور لفتح حساب {{name}} هنا مرة أخرى. لن يُحذف الحساب نفسه.',
   forget: 'إزالة',

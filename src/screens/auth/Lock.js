@@ -7,6 +7,7 @@ import FingerprintButton from './components/FingerprintButton';
 import Button from '../../components/Button';
 import StateMessage from '../../components/StateMessage';
 import { appStateAtom } from '../../state/foreground';
+import { useLongAbsence } from '../../state/signIn/absence';
 import { useFingerprintSignIn } from '../../state/signIn/fingerprintSignIn';
 import { useUser } from '../../state/user';
 import { firstNameOf } from '../rider/names';
@@ -17,12 +18,17 @@ const Lock = ({ navigation }) => {
   const isActive = useAtomValue(appStateAtom) === 'active';
   const fingerprint = useFingerprintSignIn();
   const prompt = useEffectEvent(fingerprint.signIn);
-  const hasPrompted = useRef(false);
+  const isPromptDue = useRef(true);
 
-  // Once only, and not when the system starts the app in the background for a task.
+  // Not at every return: the prompt itself takes the app away, so a cancelled one would come back.
+  useLongAbsence(() => {
+    isPromptDue.current = navigation.isFocused();
+  });
+
+  // It waits, because the system may start the app in the background for a task.
   useEffect(() => {
-    if (!isActive || hasPrompted.current) return;
-    hasPrompted.current = true;
+    if (!isActive || !isPromptDue.current) return;
+    isPromptDue.current = false;
     prompt();
   }, [isActive]);
 
@@ -34,7 +40,7 @@ const Lock = ({ navigation }) => {
           <Button
             kind="secondary"
             label={t('auth.usePassword')}
-            onPress={() => navigation.navigate('Welcome')}
+            onPress={() => navigation.navigate('Welcome', { wantsPassword: true })}
           />
         </>
       }>

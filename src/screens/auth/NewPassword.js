@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { resetCompleteSchema } from '../../../domain/schemas/auth';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
-import LeaveGuard from '../../components/form/LeaveGuard';
+import LeaveGuard, { GO_BACK_UNASKED } from '../../components/form/LeaveGuard';
 import PasswordField from '../../components/form/PasswordField';
 import Submit from '../../components/form/Submit';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -39,7 +39,11 @@ const NewPassword = ({ navigation, route }) => {
         onSubmitEditing={form.submit}
       />
       {form.failure?.code === 'reset_expired' && (
-        <Button kind="secondary" label={t('auth.requestNewCode')} onPress={navigation.goBack} />
+        <Button
+          kind="secondary"
+          label={t('auth.requestNewCode')}
+          onPress={() => navigation.dispatch(GO_BACK_UNASKED)}
+        />
       )}
     </Screen>
   );

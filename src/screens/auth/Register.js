@@ -27,6 +27,7 @@ const Register = ({ navigation }) => {
     defaultValues: { name: '', phone: '', password: '', orgId: null, riderType: null, locale },
     onSubmit: register,
   });
+  const leadsTo = (name) => ({ returnKeyType: 'next', onSubmitEditing: () => form.setFocus(name) });
 
   return (
     <Screen
@@ -36,8 +37,8 @@ const Register = ({ navigation }) => {
       <Loaded queries={[organizationsQuery]}>
         {(organizations) => (
           <>
-            <NameField form={form} />
-            <PhoneField form={form} hint={t('auth.phoneHint')} />
+            <NameField form={form} {...leadsTo('phone')} />
+            <PhoneField form={form} hint={t('auth.phoneHint')} {...leadsTo('password')} />
             <PasswordField form={form} isNew hint={t('auth.passwordHint')} />
             <SelectField
               form={form}

@@ -1,71 +1,69 @@
-import { useAtomValue, useSetAtom } from 'jotai';
-import { useEffect } from 'react';
+import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Entrance from './components/Entrance';
 import RememberedAccount from './components/RememberedAccount';
+import SignInButtons from './components/SignInButtons';
 import WelcomeNotice from './components/WelcomeNotice';
-import { signInSchema } from '../../../domain/schemas/auth';
+import { useSignInForm } from './components/useSignInForm';
 import Button from '../../components/Button';
 import PasswordField from '../../components/form/PasswordField';
 import PhoneField from '../../components/form/PhoneField';
 import Submit from '../../components/form/Submit';
-import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { signInAtom } from '../../state/signIn/password';
 import { rememberedAtom } from '../../state/signIn/remembered';
 import { noticeAtom } from '../../state/signIn/signOut';
 import { space } from '../../styles/theme';
 
-const asDialledInEgypt = (phone = '') => phone.replace(/^\+20/, '0');
-
-const Welcome = ({ navigation }) => {
+const Welcome = ({ navigation, route }) => {
   const { t } = useTranslation();
   const notice = useAtomValue(noticeAtom);
-  const remembered = useAtomValue(rememberedAtom);
-  const signIn = useSetAtom(signInAtom);
-  const phone = asDialledInEgypt(notice?.phone ?? remembered?.user.phone);
-  const form = useSchemaForm({
-    schema: signInSchema,
-    defaultValues: { phone, password: '' },
-    onSubmit: signIn,
-  });
+  const { user, fingerprintId } = useAtomValue(rememberedAtom) ?? {};
+  const form = useSignInForm();
 
-  const { reset } = form;
-  useEffect(() => reset({ phone, password: '' }), [reset, phone]);
+  const register = () => navigation.navigate('Register');
+  const reset = () => navigation.navigate('ForgotPassword', { phone: form.getValues('phone') });
+
+  const footer = fingerprintId ? (
+    <SignInButtons form={form} />
+  ) : (
+    <>
+      <Submit form={form} label={t('auth.signIn')} />
+      <Button kind="secondary" label={t('auth.register')} onPress={register} />
+    </>
+  );
 
   return (
-    <Entrance
-      footer={
-        <>
-          <Submit form={form} label={t('auth.signIn')} />
-          <Button
-            kind="secondary"
-            label={t('auth.register')}
-            onPress={() => navigation.navigate('Register')}
-          />
-        </>
-      }>
+    <Entrance footer={footer}>
       {notice && <WelcomeNotice reason={notice.reason} />}
-      {remembered?.fingerprintId && <RememberedAccount user={remembered.user} />}
+      {fingerprintId && <RememberedAccount user={user} />}
       <PhoneField
         form={form}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField form={form} returnKeyType="go" onSubmitEditing={form.submit} />
-      <Button
-        kind="text"
-        label={t('auth.forgotPassword')}
-        onPress={() => navigation.navigate('ForgotPassword', { phone: form.getValues('phone') })}
-        style={styles.forgot}
+      <PasswordField
+        form={form}
+        autoFocus={route.params?.wantsPassword}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
       />
+      <View style={styles.links}>
+        <Button kind="text" label={t('auth.forgotPassword')} onPress={reset} />
+        {fingerprintId && <Button kind="text" label={t('auth.register')} onPress={register} />}
+      </View>
     </Entrance>
   );
 };
 
 const styles = StyleSheet.create({
-  forgot: { alignSelf: 'flex-end', marginTop: -space.s, marginEnd: -space.l },
+  links: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: -space.s,
+    marginHorizontal: -space.l,
+  },
 });
 
 export default Welcome;

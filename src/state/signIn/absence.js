@@ -1,14 +1,31 @@
-import { MINUTE, SECOND } from '../../../domain/time';
+import { useRef } from 'react';
 
-const LOCK_AFTER = 5 * MINUTE;
+import { useAppStateChange } from './useAppStateChange';
+import { MINUTE, SECOND } from '../../../domain/time';
+import { useDevice } from '../device';
+
+const LONG_ABSENCE = 5 * MINUTE;
 const CLOCK_CORRECTION = 5 * SECOND;
 
 // Neither clock is enough alone: anyone can set the first, and the second stops in deep sleep.
-export const readClocks = () => ({ wall: Date.now(), steady: globalThis.performance.now() });
+const readClocks = () => ({ wall: Date.now(), steady: globalThis.performance.now() });
 
-export const wasAwayTooLong = (left, returned) => {
+const wasAwayLong = (left, returned) => {
   const byWall = returned.wall - left.wall;
   const bySteady = returned.steady - left.steady;
   const wasSetBack = byWall < bySteady - CLOCK_CORRECTION;
-  return wasSetBack || byWall >= LOCK_AFTER;
+  return wasSetBack || byWall >= LONG_ABSENCE;
+};
+
+/** Calls `onReturn` when the app comes back after five minutes or more in the background. */
+export const useLongAbsence = (onReturn) => {
+  const { system } = useDevice();
+  const left = useRef(system.getAppState() === 'background' ? readClocks() : null);
+
+  useAppStateChange((appState) => {
+    if (appState === 'background') left.current ??= readClocks();
+    if (appState !== 'active' || !left.current) return;
+    if (wasAwayLong(left.current, readClocks())) onReturn();
+    left.current = null;
+  });
 };

@@ -3,11 +3,18 @@ import { atom } from 'jotai';
 import { settleOfferAtom } from './offer';
 import { fingerprintIdAtom, rememberAtom } from './remembered';
 import { sensorAtom } from './sensor';
+import ApiError from '../../api/ApiError';
 import i18n from '../../i18n';
 import { callApiAtom } from '../api';
 import { deviceAtom } from '../device';
 import { savedForAccount } from '../saved';
-import { replaceTokensAtom, storeSessionAtom, tokensAtom, usableTokenAtom } from '../session';
+import {
+  hasSessionAtom,
+  replaceTokensAtom,
+  storeSessionAtom,
+  tokensAtom,
+  usableTokenAtom,
+} from '../session';
 
 // It outlasts the credential, so that one lost while signed out can later be taken off the server.
 const issuedIdAtom = savedForAccount('issuedFingerprintId', null);
@@ -26,17 +33,25 @@ const dropCredential = (get, set) =>
   ]);
 
 const guardCredential = async (get, set, { id, fingerprintCredential }) => {
+  const { biometrics } = get(deviceAtom);
   await set(issuedIdAtom, id);
   const prompt = i18n.t('auth.turnOnPrompt', { context: get(sensorAtom).kind });
-  const { problem } = await get(deviceAtom).biometrics.save(fingerprintCredential, prompt);
+  const { problem } = await biometrics.save(fingerprintCredential, prompt);
   if (problem) return { problem };
+
+  // The server may have ended the session while the prompt was up.
+  if (!get(hasSessionAtom)) {
+    await biometrics.remove();
+    throw new ApiError({ code: 'signed_out' });
+  }
 
   await Promise.all([set(rememberAtom, { fingerprintId: id }), set(storeSessionAtom)]);
   await set(settleOfferAtom, { isWanted: true });
   return {};
 };
 
-// The token that was stored unguarded works only once more, so a lost reply can't be retried.
+// The token that was stored unguarded works once more, and this uses that up. A lost reply can't be
+// retried, so the credential then starts a new session.
 const spendOldToken = async (get, set, { fingerprintCredential }) => {
   const tokens = get(tokensAtom);
   if (!tokens) return;

@@ -1,29 +1,29 @@
-import { atom, useSetAtom } from 'jotai';
-import { useEffect } from 'react';
+import { useStore } from 'jotai';
+import { useState } from 'react';
 
-import { readClocks, wasAwayTooLong } from './absence';
+import { useLongAbsence } from './absence';
 import { fingerprintIdAtom } from './remembered';
-import { useDevice } from '../device';
-import { isOnTripAtom } from '../sharing';
+import { useAppStateChange } from './useAppStateChange';
+import { isOnTrip } from '../sharing';
 import { isLockedAtom } from '../user';
 
 // A supervisor at the bus door has a queue waiting, so a trip keeps the app open.
-const lockAtom = atom(null, (get, set) => {
-  if (get(fingerprintIdAtom) && !get(isOnTripAtom)) set(isLockedAtom, true);
-});
+const canLock = (get) => get(fingerprintIdAtom) !== null && !get(isLockedAtom) && !isOnTrip(get);
 
 export const useLockAfterAbsence = () => {
-  const { system } = useDevice();
-  const lock = useSetAtom(lockAtom);
+  const store = useStore();
 
-  useEffect(() => {
-    let left = system.getAppState() === 'background' ? readClocks() : null;
+  useLongAbsence(() => {
+    if (canLock(store.get)) store.set(isLockedAtom, true);
+  });
+};
 
-    return system.onAppState((appState) => {
-      if (appState === 'background') left ??= readClocks();
-      if (appState !== 'active' || !left) return;
-      if (wasAwayTooLong(left, readClocks())) lock();
-      left = null;
-    });
-  }, [system, lock]);
+/** True from the moment that the app is left, if it may be locked when it comes back. */
+export const useMayReturnLocked = () => {
+  const store = useStore();
+  const [mayReturnLocked, setMayReturnLocked] = useState(false);
+
+  useAppStateChange((appState) => setMayReturnLocked(appState !== 'active' && canLock(store.get)));
+
+  return mayReturnLocked;
 };

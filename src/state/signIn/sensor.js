@@ -1,7 +1,7 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { useEffect } from 'react';
 
-import { deviceAtom, useDevice } from '../device';
+import { useAppStateChange } from './useAppStateChange';
+import { deviceAtom } from '../device';
 
 const ICONS = { fingerprint: 'fingerprint', face: 'face-recognition' };
 
@@ -19,14 +19,9 @@ export const useSensor = () => {
 
 /** Someone who leaves to enrol a finger finds the toggle ready when they come back. */
 export const useSensorWatch = () => {
-  const { system } = useDevice();
   const checkSensor = useSetAtom(checkSensorAtom);
 
-  useEffect(
-    () =>
-      system.onAppState((appState) => {
-        if (appState === 'active') checkSensor();
-      }),
-    [system, checkSensor]
-  );
+  useAppStateChange((appState) => {
+    if (appState === 'active') checkSensor();
+  });
 };

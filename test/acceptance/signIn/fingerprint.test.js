@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { HOUR } from '../../../domain/time';
+import { unguardedValues } from '../../app/signIn/unguardedValues';
 import { launch, press, type } from '../../app/support/actions';
 import { signInAndTurnOnFingerprint, signOut } from '../../app/support/signInActions';
 import { clock } from '../../support/clock';
 import { newRider } from '../../support/people';
-import { setUpServer, visitor } from '../../support/server';
+import { callerWith, setUpServer, visitor } from '../../support/server';
 import { newPhoneOnServer } from '../support/realPhone';
 
 setUpServer();
@@ -61,5 +62,42 @@ describe('Fingerprint sign-in', () => {
 
     expect(await screen.findByText(/Fingerprint sign-in has ended/)).toBeOnTheScreen();
     expect(screen.queryByText('Use fingerprint')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Of the values that can be read without a finger', () => {
+  const signsIn = async (value) => {
+    const replies = await Promise.all([
+      visitor.attempt('POST /auth/refresh', { refreshToken: value }),
+      visitor.attempt('POST /auth/refresh', { fingerprintCredential: value }),
+      callerWith(value).attempt('GET /account'),
+    ]);
+    return replies.some(({ status }) => status === 200);
+  };
+
+  const countThatSignIn = async (phone) => {
+    const longWords = new Set(unguardedValues(phone).match(/[\w.-]{32,}/g));
+    const results = await Promise.all([...longWords].map(signsIn));
+    return results.filter(Boolean).length;
+  };
+
+  test('none signs in with fingerprint on', async () => {
+    const { phone } = await riderWithFingerprint();
+
+    screen.unmount();
+
+    expect(await countThatSignIn(phone)).toBe(0);
+  });
+
+  test('one signs in once fingerprint is off again', async () => {
+    const { phone } = await riderWithFingerprint();
+    await press('Settings');
+
+    await press(/Sign in with fingerprint/, 'switch');
+    await press('Turn off');
+    await screen.findByRole('switch', { name: /Sign in with fingerprint/, checked: false });
+    screen.unmount();
+
+    expect(await countThatSignIn(phone)).toBe(1);
   });
 });

@@ -3,19 +3,10 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 import biometrics from '../../../src/device/biometrics';
+import secureStore from '../../../src/device/secureStore';
 
-jest.mock('expo-local-authentication', () => ({
-  AuthenticationType: jest.requireActual('expo-local-authentication').AuthenticationType,
-  hasHardwareAsync: jest.fn(),
-  isEnrolledAsync: jest.fn(),
-  supportedAuthenticationTypesAsync: jest.fn(),
-}));
-jest.mock('expo-secure-store', () => ({
-  canUseBiometricAuthentication: jest.fn(),
-  deleteItemAsync: jest.fn(),
-  getItemAsync: jest.fn(),
-  setItemAsync: jest.fn(),
-}));
+jest.mock('expo-local-authentication');
+jest.mock('expo-secure-store');
 
 const { FINGERPRINT, FACIAL_RECOGNITION } = LocalAuthentication.AuthenticationType;
 
@@ -27,12 +18,18 @@ const IOS_LOCKED_OUT = { canGuard: false };
 const FACE_ID_REFUSED = { ...NO_SENSOR, types: [FACIAL_RECOGNITION] };
 const WITH_FACE_UNLOCK = { types: [FINGERPRINT, FACIAL_RECOGNITION] };
 
-const codedError = (code, message) => Object.assign(new Error(message), { code });
-const refusal = Platform.select({
-  android: (reason) =>
-    codedError('ERR_AUTHENTICATION', `Could not Authenticate the user: ${reason}`),
-  ios: (reason) => codedError('ERR_KEY_CHAIN', reason),
+const { code, preamble } = Platform.select({
+  android: {
+    code: 'ERR_AUTHENTICATION',
+    preamble:
+      "Call to function 'ExpoSecureStore.getValueWithKeyAsync' has been rejected.\n→ Caused by: Could not Authenticate the user: ",
+  },
+  ios: {
+    code: 'ERR_KEY_CHAIN',
+    preamble: "Calling the 'getValueWithKeyAsync' function has failed\n→ Caused by: ",
+  },
 });
+const refusal = (reason) => Object.assign(new Error(preamble + reason), { code });
 const CANCELED = Platform.select({
   android: 'User canceled the authentication. إلغاء',
   ios: 'User canceled the operation.',
@@ -81,6 +78,7 @@ test('saves the credential behind the sensor, in a service of its own', async ()
     'secret',
     {
       requireAuthentication: true,
+      keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
       keychainService: 'fingerprint',
       authenticationPrompt: 'Turn on',
     },
@@ -128,7 +126,8 @@ test.each([
       ['Lockout. Too many attempts.', 'lockedOut', READY],
       ['Lockout permanent. Too many attempts.', 'lockedOut', READY],
       ['Authentication is already in progress', 'failed', READY],
-      ['Unknown error (code: 5). Fingerprint operation canceled.', 'failed', READY],
+      ['Unknown error (code: 5). Fingerprint operation canceled.', 'cancelled', READY],
+      ['Cannot display biometric prompt when the app is not in the foreground', 'failed', READY],
     ],
     ios: [
       [IOS_FAILED, 'failed', READY],
@@ -142,4 +141,12 @@ test.each([
   SecureStore.getItemAsync.mockRejectedValue(refusal(reason));
 
   expect(await biometrics.read('Sign in')).toEqual({ problem });
+});
+
+test('stores an unguarded value where a locked phone reads it and no backup carries it', async () => {
+  await secureStore.set('sharing', 'a-token');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('sharing', 'a-token', {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });

@@ -1,15 +1,17 @@
 import { unguardedValues } from './unguardedValues';
 import { refusal } from '../../../dev/fakeServer/createFakeServer';
+import { aUser, idNumber } from '../../../dev/fakeServer/records';
 import { MINUTE, SECOND } from '../../../domain/time';
 import { callApiAtom } from '../../../src/state/api';
 import { createStoreFor } from '../../../src/state/device';
-import { loadSavedValuesAtom, savedForAccount } from '../../../src/state/saved';
+import { changeDraftAtom, draftsAtom } from '../../../src/state/drafts/drafts';
+import { loadSavedValuesAtom } from '../../../src/state/saved';
 import { isRefusedAtom } from '../../../src/state/session';
 import { turnOnFingerprintAtom } from '../../../src/state/signIn/fingerprintSetting';
 import { signInAtom } from '../../../src/state/signIn/password';
 import { restoreSessionAtom } from '../../../src/state/signIn/restore';
 import { checkSensorAtom } from '../../../src/state/signIn/sensor';
-import { signOutAtom } from '../../../src/state/signIn/signOut';
+import { noticeAtom, signOutAtom } from '../../../src/state/signIn/signOut';
 import { toastAtom } from '../../../src/state/toast';
 import { userAtom } from '../../../src/state/user';
 import { fakeWorld } from '../support/fakeWorld';
@@ -129,16 +131,73 @@ test('a refresh that lands after sign-out signs nobody in', async () => {
   expect(unguardedValues(phone)).not.toContain('rotated');
 });
 
-test("keeps an account's unsent work past a sign-out", async () => {
-  const draftAtom = savedForAccount('draft', null);
-  const { store, phone } = await startedWorld();
-  await store.set(draftAtom, 'unsent');
-  await store.set(signOutAtom);
+describe('A draft left at sign-out', () => {
+  const worldWithDraft = async () => {
+    const world = await startedWorld();
+    await world.store.set(changeDraftAtom, 'subscription', { reference: '4471' });
+    await world.store.set(signOutAtom);
+    return world;
+  };
 
-  const restarted = await start(phone);
-  await restarted.set(signInAtom, LOGIN);
+  test('waits for its account', async () => {
+    const { phone } = await worldWithDraft();
 
-  expect(restarted.get(draftAtom)).toBe('unsent');
+    const restarted = await start(phone);
+    await restarted.set(signInAtom, LOGIN);
+
+    expect(restarted.get(draftsAtom).subscription.reference).toBe('4471');
+  });
+
+  test('is not seen by a second account', async () => {
+    const { store, server } = await worldWithDraft();
+    server.answer('POST /auth/login', rotatedSession({ user: aUser({ id: idNumber(99) }) }));
+
+    await store.set(signInAtom, LOGIN);
+
+    expect(store.get(draftsAtom)).toEqual({});
+  });
+});
+
+describe('While fingerprint is being turned on', () => {
+  const worldAtOffer = async () => {
+    const world = await startedWorld({ signedIn: false });
+    await world.store.set(signInAtom, LOGIN);
+    return world;
+  };
+
+  const loseWrites = (store, method) => jest.spyOn(store, method).mockResolvedValue();
+
+  test('a token that a kill left behind is removed at the next start', async () => {
+    const { store, phone } = await worldAtOffer();
+    const lostWrites = loseWrites(phone.secureStore, 'set');
+    await store.set(turnOnFingerprintAtom, LOGIN.password);
+    await jest.advanceTimersByTimeAsync(SECOND);
+    lostWrites.mockRestore();
+
+    await start(phone);
+
+    expect(unguardedValues(phone)).not.toContain('refresh-token');
+  });
+
+  test('a kill that left neither secret leads to the password', async () => {
+    const { store, phone } = await worldAtOffer();
+    loseWrites(phone.storage, 'setItem');
+    await store.set(turnOnFingerprintAtom, LOGIN.password);
+
+    const restarted = await start(phone);
+
+    expect(restarted.get(noticeAtom)).toEqual({ reason: 'sessionEnded', phone: LOGIN.phone });
+  });
+
+  test('a session that ends under the prompt leaves no credential', async () => {
+    const { store, phone } = await worldAtOffer();
+    const { save } = phone.biometrics;
+    phone.biometrics.save = (credential) => store.set(signOutAtom).then(() => save(credential));
+
+    await expect(store.set(turnOnFingerprintAtom, LOGIN.password)).rejects.toThrow('signed_out');
+
+    expect(phone.biometrics.credential).toBeNull();
+  });
 });
 
 test('discards a refresh token that outlived a reinstall', async () => {

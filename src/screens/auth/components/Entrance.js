@@ -12,13 +12,9 @@ import { colors, radius, space } from '../../../styles/theme';
 const Entrance = ({ footer, children }) => {
   const isFocused = useIsFocused();
   const scroller = useRef(null);
-  const lastHeight = useRef(0);
 
-  // When the keyboard takes room, the masthead gives way and the fields stay in view.
-  const keepSheetInView = ({ nativeEvent: { layout } }) => {
-    if (layout.height < lastHeight.current) scroller.current?.scrollToEnd();
-    lastHeight.current = layout.height;
-  };
+  // When the keyboard or a message takes room, the masthead gives way and the fields stay in view.
+  const keepSheetInView = () => scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -27,17 +23,16 @@ const Entrance = ({ footer, children }) => {
         <ScrollView
           ref={scroller}
           onLayout={keepSheetInView}
+          onContentSizeChange={keepSheetInView}
           bounces={false}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled">
           <Masthead />
-          <View style={styles.sheet}>
-            <OfflineLabel />
-            {children}
-          </View>
+          <View style={styles.sheet}>{children}</View>
         </ScrollView>
       </SafeAreaView>
       <SafeAreaView edges={['bottom']} style={styles.footer}>
+        <OfflineLabel />
         {footer}
       </SafeAreaView>
     </KeyboardAvoidingView>

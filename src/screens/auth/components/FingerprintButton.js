@@ -4,8 +4,8 @@ import SensorNote from './SensorNote';
 import Button from '../../../components/Button';
 import { useSensor } from '../../../state/signIn/sensor';
 
-/** Takes what `useFingerprintSignIn` gives. */
-const FingerprintButton = ({ signIn, isBusy, problem }) => {
+/** Takes what `useFingerprintSignIn` gives. Other props go to the Button. */
+const FingerprintButton = ({ signIn, problem, ...props }) => {
   const { t } = useTranslation();
   const { kind, icon } = useSensor();
 
@@ -15,8 +15,8 @@ const FingerprintButton = ({ signIn, isBusy, problem }) => {
       <Button
         icon={icon}
         label={t('auth.useFingerprint', { context: kind })}
-        isBusy={isBusy}
         onPress={signIn}
+        {...props}
       />
     </>
   );

@@ -1,30 +1,25 @@
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import FingerprintButton from './FingerprintButton';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
-import Panel from '../../../components/Panel';
-import { useFingerprintSignIn } from '../../../state/signIn/fingerprintSignIn';
 import { forgetAccountAtom } from '../../../state/signIn/signOut';
 import common from '../../../styles/common';
-import { colors, space } from '../../../styles/theme';
+import { colors, radius, space } from '../../../styles/theme';
+import { firstNameOf } from '../../rider/names';
 
+/** Whose account the fingerprint opens, and the way to take it off this phone. */
 const RememberedAccount = ({ user }) => {
   const { t } = useTranslation();
-  const fingerprint = useFingerprintSignIn();
   const forgetAccount = useSetAtom(forgetAccountAtom);
   const [isAsking, setIsAsking] = useState(false);
 
   return (
-    <Panel style={styles.panel}>
-      <Text variant="titleMedium" style={common.centered}>
-        {user.name}
-      </Text>
-      <FingerprintButton {...fingerprint} />
+    <View style={[common.wrap, styles.account]}>
+      <Text variant="titleSmall">{firstNameOf(user.name)}</Text>
       <Button kind="text" label={t('auth.forgetPhone')} onPress={() => setIsAsking(true)} />
       {isAsking && (
         <ConfirmDialog
@@ -33,16 +28,21 @@ const RememberedAccount = ({ user }) => {
           label={t('auth.forget')}
           kind="danger"
           worksOffline
-          onConfirm={() => forgetAccount()}
+          onConfirm={forgetAccount}
           onDismiss={() => setIsAsking(false)}
         />
       )}
-    </Panel>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: { gap: space.s, paddingBottom: space.xs, backgroundColor: colors.ground },
+  account: {
+    justifyContent: 'space-between',
+    paddingStart: space.l,
+    borderRadius: radius.field,
+    backgroundColor: colors.ground,
+  },
 });
 
 export default RememberedAccount;

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
+import Cover from './Cover';
+
 const leaveApp = () => {
   BackHandler.exitApp();
   return true;
@@ -25,6 +27,7 @@ const UnderLock = ({ isLocked, children }) => {
       aria-hidden={isLocked}
       style={[StyleSheet.absoluteFill, isLocked && styles.hidden]}>
       {children}
+      <Cover />
     </View>
   );
 };
