@@ -1,19 +1,20 @@
+import { useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../components/Button';
+import ActionButton from '../components/ActionButton';
 import StateMessage from '../components/StateMessage';
-import { useDevice } from '../state/device';
+import { restartAfterCrashAtom } from '../state/restartAfterCrash';
 import { colors } from '../styles/theme';
 
 const Crashed = () => {
   const { t } = useTranslation();
-  const { system } = useDevice();
+  const restart = useSetAtom(restartAfterCrashAtom);
 
   return (
     <View style={styles.page}>
       <StateMessage icon="bus-alert" title={t('common.crashed')} body={t('common.crashedHint')}>
-        <Button label={t('common.restart')} onPress={system.reload} />
+        <ActionButton label={t('common.restart')} worksOffline onPress={restart} />
       </StateMessage>
     </View>
   );

@@ -13,7 +13,7 @@ import {
   signInWithPassword,
   type,
 } from '../support/actions';
-import { fakeWorld, passTime } from '../support/fakeWorld';
+import { fakeWorld, loseSignal, passTime } from '../support/fakeWorld';
 import { signOut } from '../support/signInActions';
 
 const OFFER = 'Sign in with your fingerprint?';
@@ -160,6 +160,20 @@ describe('Forgot password', () => {
     expect(screen.getByText(/could not be sent on WhatsApp/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
   });
+
+  test('leads to a new code when the password came too late', async () => {
+    const { server } = await worldAtWelcome();
+    server.refuse('POST /auth/reset/complete', 400, 'reset_expired');
+    await requestCode();
+    await type('6-digit code', '012345');
+    await press('Continue');
+    await type('New password', 'a newer password');
+    await press('Save password');
+
+    await press('Request a new code');
+
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
 });
 
 describe('Language', () => {
@@ -189,15 +203,47 @@ describe('Language', () => {
   });
 });
 
-test('a crashed screen is reported and offers a restart', async () => {
-  const { phone, server } = await fakeWorld();
-  const reactLog = jest.spyOn(console, 'error').mockReturnValue();
-  server.answer('GET /subscriptions', listOf([null]));
-  await launch(phone);
+describe('A crashed screen', () => {
+  let reactLog;
+  beforeEach(() => {
+    reactLog = jest.spyOn(console, 'error').mockReturnValue();
+  });
+  afterEach(() => reactLog.mockRestore());
 
-  await press('Restart');
+  const crashedWorld = async () => {
+    const world = await worldAtHome();
+    world.server.answer('GET /account/fingerprints', listOf([null]));
+    await press('Settings');
+    await press(/Fingerprint phones/);
+    await screen.findByText('Restart');
+    await waitForCacheToSave();
+    return world;
+  };
 
-  expect(phone.reportCrash).toHaveBeenCalled();
-  expect(phone.system.reload).toHaveBeenCalledTimes(1);
-  reactLog.mockRestore();
+  test('is reported and offers a restart', async () => {
+    const { phone } = await crashedWorld();
+
+    await press('Restart');
+
+    expect(phone.reportCrash).toHaveBeenCalled();
+    expect(phone.system.reload).toHaveBeenCalledTimes(1);
+  });
+
+  test('restarts without the cached data that may have crashed it', async () => {
+    const { phone, server } = await crashedWorld();
+
+    await press('Restart');
+
+    expect(phone.storage.values.has(`cache/${server.user.id}`)).toBe(false);
+  });
+
+  test('keeps the pass when it restarts with no signal', async () => {
+    const world = await crashedWorld();
+    await loseSignal(world);
+
+    await press('Restart');
+
+    expect(unguardedValues(world.phone)).toContain('A-PASS');
+    expect(world.phone.system.reload).toHaveBeenCalledTimes(1);
+  });
 });
