@@ -13,6 +13,7 @@ export default {
   useThisLanguage: 'استخدام العربية',
   governorate: 'المحافظة',
   chooseGovernorate: 'اختر محافظتك',
+  governorateIntro: 'ستظهر لك الخطوط التي تعمل فيها.',
 
   signingIn: 'الدخول والأمان',
   fingerprint: 'الدخول بالبصمة',
@@ -48,6 +49,7 @@ export default {
   },
   changePassword: 'تغيير كلمة المرور',
   currentPassword: 'كلمة المرور الحالية',
+  currentPasswordHint: 'نسيتها؟ سجّل الخروج ثم اختر «نسيت كلمة المرور؟»',
   changePasswordNote: 'سيُسجَّل خروجك من هواتفك الأخرى، وستحتاج فيها إلى كلمة المرور الجديدة.',
   passwordChanged: 'تم تغيير كلمة المرور.',
 

@@ -13,6 +13,7 @@ export default {
   useThisLanguage: 'Use English',
   governorate: 'Governorate',
   chooseGovernorate: 'Choose your governorate',
+  governorateIntro: 'You will see the lines that run there.',
 
   signingIn: 'Signing in',
   fingerprint: 'Sign in with fingerprint',
@@ -48,6 +49,7 @@ export default {
   },
   changePassword: 'Change password',
   currentPassword: 'Current password',
+  currentPasswordHint: 'Forgot it? Sign out, then choose "Forgot password?"',
   changePasswordNote: 'Your other phones will be signed out, and will need the new password.',
   passwordChanged: 'Your password is changed.',
 

@@ -33,6 +33,7 @@ const ChangePassword = ({ navigation }) => {
         form={form}
         name="currentPassword"
         label={t('settings.currentPassword')}
+        hint={t('settings.currentPasswordHint')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />

@@ -1,6 +1,7 @@
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
 
 import SignOutButton from './components/SignOutButton';
 import { search } from '../../../domain/search';
@@ -44,7 +45,12 @@ const GovernoratePicker = ({ navigation }) => {
         {(governorates) => (
           <LongList
             items={search(governorates, query, bothNames)}
-            header={<SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />}
+            header={
+              <>
+                <Text variant="bodyLarge">{t('settings.governorateIntro')}</Text>
+                <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
+              </>
+            }
             empty={<StateMessage icon="magnify" title={t('common.noMatches')} />}
             renderRow={({ id, name }) => (
               <RadioRow

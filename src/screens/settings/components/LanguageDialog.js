@@ -7,6 +7,9 @@ import Dialog from '../../../components/Dialog';
 import Note from '../../../components/Note';
 import { changeLanguageAtom } from '../../../state/language';
 
+// Without this, a sentence in the other script has its full stop at the wrong end.
+const inOwnDirection = (sentence) => `\u2068${sentence}\u2069`;
+
 /** Announces the reload in both languages. Each button is in the language that it leads to. */
 const LanguageDialog = ({ onDismiss }) => {
   const { t, i18n } = useTranslation();
@@ -25,7 +28,10 @@ const LanguageDialog = ({ onDismiss }) => {
         />
       }>
       <Text variant="bodyLarge">{t('settings.switchLanguageBody')}</Text>
-      <Note icon="translate" text={t('settings.switchLanguageBody', { lng: otherLanguage })} />
+      <Note
+        icon="translate"
+        text={inOwnDirection(t('settings.switchLanguageBody', { lng: otherLanguage }))}
+      />
     </Dialog>
   );
 };

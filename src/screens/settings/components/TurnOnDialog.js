@@ -21,6 +21,8 @@ const TurnOnDialog = ({ onDismiss }) => {
       if (await turnOn(password)) onDismiss();
     },
   });
+  // Above a small phone's keyboard there is room for one note.
+  const hasFailed = Boolean(form.failure || whyNot);
 
   return (
     <FormDialog
@@ -28,7 +30,7 @@ const TurnOnDialog = ({ onDismiss }) => {
       title={t('auth.turnOnPrompt', { context: kind })}
       label={t('auth.turnOn')}
       onDismiss={onDismiss}>
-      <Note icon={icon} text={t('auth.anyFinger', { context: kind })} />
+      {!hasFailed && <Note icon={icon} text={t('auth.anyFinger', { context: kind })} />}
       <PasswordField form={form} autoFocus onSubmitEditing={form.submit} />
       {whyNot && <Note tone="warning" text={whyNot} />}
     </FormDialog>
