@@ -6,6 +6,8 @@ const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 // Text copied from a contact card or a chat carries direction marks that nobody sees.
 const INVISIBLE_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const CONTROLS_BUT_NEWLINE = /[^\P{Cc}\n]/gu;
+// Half of an emoji, which is left where text was cut to a length. PostgreSQL refuses it in JSON.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 
 export const toLatinDigits = (text) =>
   text
@@ -14,6 +16,7 @@ export const toLatinDigits = (text) =>
 
 export const tidyParagraphs = (text) =>
   text
+    .replace(LONE_SURROGATES, '')
     .replace(INVISIBLE_MARKS, '')
     .replace(/\r\n/g, '\n')
     .replace(CONTROLS_BUT_NEWLINE, ' ')

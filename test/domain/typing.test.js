@@ -61,3 +61,7 @@ test('counts a name of spaces as missing', () => {
 test('keeps the line breaks of a message', () => {
   expect(field.message.parse('Gate 2 today.\r\nSorry!')).toBe('Gate 2 today.\nSorry!');
 });
+
+test('drops half of an emoji from a message, and keeps a whole one', () => {
+  expect(field.message.parse('Fog 🚌🚌'.slice(0, -1))).toBe('Fog 🚌');
+});
