@@ -4,6 +4,7 @@ import { checkUnused, editLine } from './editLine.js';
 import { MAX_STOPS_PER_LINE } from '../../domain/limits.js';
 import { queryAll, queryOne } from '../database/query.js';
 import { invalidInput, notFound, Refusal } from '../http/Refusal.js';
+import { wholeList } from '../http/lists.js';
 import { dateIn } from '../localTime.js';
 
 export const readStops = (db, lineId) =>
@@ -95,7 +96,7 @@ export const reorderStops = ({ user, params, body: { stopIds } }, services) =>
       [stopIds, stops.map((stop) => stop.scheduledOffsetMin)]
     );
     await checkPickupsComeFirst(db, params.id, dateIn(user.timeZone, services.clock.now()));
-    return readStops(db, params.id);
+    return wholeList(await readStops(db, params.id));
   });
 
 export const deleteStop = async ({ user, params }, services) => {

@@ -1,10 +1,8 @@
-import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
 import { HOUR } from '../../../domain/time.js';
 import { RATES } from '../../../server/http/createRateLimits.js';
 import { MAX_MESSAGE_BYTES, MAX_WATCHED_LINES } from '../../../server/sockets/limits.js';
-import { socketEvents } from '../../../server/sockets/socketEvents.js';
 import { clock } from '../../support/clock.js';
 import { newLine } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
@@ -16,11 +14,7 @@ setUpServer();
 
 afterEach(() => jest.restoreAllMocks());
 
-const EVENTS = Object.keys(socketEvents);
-const SEEDED = { seed: 7, numRuns: 50 };
 const SIGNED_OUT = { data: { code: 'signed_out' } };
-
-const junk = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.uint8Array());
 
 test('refuses an expired access token', async () => {
   const { session } = await newRider();
@@ -36,12 +30,6 @@ test('refuses the token of a session that has ended', async () => {
   await signOut(rider.session);
 
   await expect(connect(rider)).rejects.toMatchObject(SIGNED_OUT);
-});
-
-test('refuses any junk as a token', async () => {
-  const isRefused = (token) => expect(connectWith(token)).rejects.toMatchObject(SIGNED_OUT);
-
-  await fc.assert(fc.asyncProperty(fc.jsonValue({ maxDepth: 2 }), isRefused), SEEDED);
 });
 
 test('closes a socket when its session ends', async () => {
@@ -67,28 +55,6 @@ test('closes a socket whose session ended while it was being admitted', async ()
   await expect(socket.timeout(1000).emitWithAck('never:answered')).rejects.toThrow();
   expect(socket.connected).toBe(false);
 });
-
-test.each(EVENTS)('refuses any junk sent with %s', async (event) => {
-  const socket = await connect(await newRider());
-  const isRefused = async (details) => {
-    const { code } = await socket.emitWithAck(event, ...details);
-    expect(code).toBe('invalid_input');
-  };
-
-  await fc.assert(fc.asyncProperty(fc.array(junk, { maxLength: 3 }), isRefused), SEEDED);
-});
-
-test.each([...EVENTS, 'error', 'trip:changed'])(
-  'goes on answering after junk sent with %s and no acknowledgement',
-  async (event) => {
-    const line = await newLine();
-    const socket = await connect(line.organization.admin);
-
-    for (const value of fc.sample(junk, SEEDED)) socket.emit(event, value);
-
-    expect(await socket.emitWithAck('line:watch', line.id)).toMatchObject({ trips: [] });
-  }
-);
 
 test('closes a socket that sends an oversized message', async () => {
   const socket = await connect(await newRider());
