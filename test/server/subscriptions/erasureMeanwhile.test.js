@@ -1,17 +1,10 @@
-import { inTransaction, queryOne } from '../../../server/database/query.js';
+import { inTransaction } from '../../../server/database/query.js';
+import { untilQueriesWaitForALock } from '../../support/database.js';
 import { server, setUpServer } from '../../support/server.js';
 import { pendingReceipt, scanPass, subscribedRider } from '../../support/subscriptions.js';
 import { runningTrip } from '../../support/trips.js';
 
 setUpServer();
-
-const untilAQueryWaitsForALock = async () => {
-  const waiting = await queryOne(
-    server.pool,
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-  );
-  if (!waiting) await untilAQueryWaitsForALock();
-};
 
 /** Erases the person after the request is admitted and before it writes. */
 const whileErasing = async (person, sendRequest) => {
@@ -19,7 +12,7 @@ const whileErasing = async (person, sendRequest) => {
   await inTransaction(server.pool, async (db) => {
     await db.query('DELETE FROM users WHERE id = $1', [person.id]);
     reply = sendRequest();
-    await untilAQueryWaitsForALock();
+    await untilQueriesWaitForALock(1);
   });
   return reply;
 };
