@@ -68,6 +68,15 @@ describe('A cold start', () => {
     expect(phone.biometrics.promptCount).toBe(0);
   });
 
+  test('prompts although the app became active while the lock was being drawn', async () => {
+    const { phone } = await worldWithFingerprint();
+    jest.spyOn(phone.system, 'getAppState').mockReturnValueOnce('inactive');
+
+    await restart(phone);
+
+    expect(phone.biometrics.promptCount).toBe(1);
+  });
+
   test('greets by name and sends nothing until the finger is read', async () => {
     const { phone, server } = await worldWithFingerprint();
     const refreshCount = server.requestsTo('POST /auth/refresh').length;
