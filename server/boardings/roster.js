@@ -27,7 +27,7 @@ export const readRoster = async ({ user, params }, { pool, clock, passSigningKey
        pickup_stop_id, stops.name AS pickup_stop_name, scanned_at AS boarded_at
      FROM subscriptions
      JOIN users ON users.id = subscriptions.user_id
-     JOIN stops ON stops.id = pickup_stop_id
+     JOIN stops ON stops.id = pickup_stop_id AND stops.line_id = $2
      LEFT JOIN boardings ON trip_id = $1 AND boardings.user_id = users.id
      WHERE subscriptions.line_id = $2 AND end_at >= $3 AND status <> 'cancelled'
        AND EXISTS (

@@ -4,10 +4,9 @@ import { queryAll, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';
 
 const SELECT_STAFF_TRIPS = `
-  SELECT ${TRIP_COLUMNS},
-    (SELECT line FROM line_badges WHERE line_id = lines.id),
+  SELECT ${TRIP_COLUMNS}, line,
     (SELECT json_build_object('id', id, 'name', name) FROM users WHERE id = shared_by) AS shared_by
-  FROM ${TRIP_TABLES}`;
+  FROM ${TRIP_TABLES} JOIN line_badges USING (line_id)`;
 
 /** Reads a trip and holds it for the transaction. Its passes can be scanned meanwhile. */
 export const holdTrip = async (db, tripId, now) => {

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { instantIn, utcOffsetIn } from '../localTime.js';
 
 /** What `toTrip` takes, from `TRIP_TABLES`. */
@@ -10,16 +12,22 @@ export const TRIP_TABLES = `
   JOIN lines ON lines.id = trips.line_id
   JOIN organizations ON organizations.id = lines.org_id`;
 
+// A time zone is slow to work out, and a day's trips leave at few different times.
+const departures = new LRUCache({
+  max: 10_000,
+  memoMethod: (key, stale, { context: { timeZone, date, departAt } }) => {
+    const departsAt = instantIn(timeZone, date, departAt);
+    return { departsAt, utcOffsetMinutes: utcOffsetIn(timeZone, departsAt) };
+  },
+});
+
 /** A trip as the server works with it. A forgotten one has ended even before the job says so. */
 export const toTrip = (row, now) => {
-  const departsAt = instantIn(row.timeZone, row.date, row.departAt);
+  const departure = departures.memo(`${row.timeZone} ${row.date} ${row.departAt}`, {
+    context: row,
+  });
   const isForgotten = row.status === 'running' && row.endsBy <= now;
-  return {
-    ...row,
-    status: isForgotten ? 'ended' : row.status,
-    departsAt,
-    utcOffsetMinutes: utcOffsetIn(row.timeZone, departsAt),
-  };
+  return { ...row, ...departure, status: isForgotten ? 'ended' : row.status };
 };
 
 export const isOver = (trip) => trip.status === 'ended' || trip.status === 'cancelled';
