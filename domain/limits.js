@@ -21,3 +21,4 @@ export const RESET_CODE_LENGTH = 6;
 export const ACCOUNT_CODE_LENGTH = 6;
 
 export const EXPIRY_REMINDER_DAYS = 3;
+export const EXPIRY_REMINDER_HOUR = 9;

@@ -34,7 +34,7 @@ export const rejectedAlert = (subscription, reason) => ({
 export const expiringAlert = (subscription, expiresAt) => ({
   ...about(subscription),
   kind: 'subscription_expiring',
-  onceKey: `${subscription.id} ${subscription.endAt}`,
+  onceKey: subscription.reminderKey,
   expiresAt,
   title: { ar: 'اشتراكك ينتهي قريبًا', en: 'Your subscription ends soon' },
   body: {

@@ -1,5 +1,5 @@
 import { expiredAlert, expiringAlert } from './alerts.js';
-import { EXPIRY_REMINDER_DAYS } from '../../domain/limits.js';
+import { EXPIRY_REMINDER_DAYS, EXPIRY_REMINDER_HOUR } from '../../domain/limits.js';
 import { addDaysTo } from '../../domain/time.js';
 import { inTransaction, queryAll } from '../database/query.js';
 import { dateIn, instantIn } from '../localTime.js';
@@ -23,10 +23,16 @@ const expireEnded = (db, timeZone, today) =>
 const readDueForRenewal = (db, timeZone, today) =>
   queryAll(
     db,
-    `SELECT id, user_id, line_id, end_at, line FROM subscriptions JOIN line_badges USING (line_id)
+    `SELECT id, user_id, line_id, end_at, line, reminder_key
+     FROM subscriptions JOIN line_badges USING (line_id), concat(id, ' ', end_at) AS reminder_key
      WHERE status = 'active' AND end_at BETWEEN $2 AND $3 AND line_id IN (${LINES_IN_ZONE})
        AND NOT EXISTS (
          SELECT FROM receipts WHERE subscription_id = subscriptions.id AND status = 'pending'
+       )
+       AND NOT EXISTS (
+         SELECT FROM inbox_items
+         WHERE user_id = subscriptions.user_id AND kind = 'subscription_expiring'
+           AND once_key = reminder_key
        )`,
     [timeZone, today, addDaysTo(today, EXPIRY_REMINDER_DAYS)]
   );
@@ -43,12 +49,17 @@ const expireAndRemindIn = (timeZone, { pool, clock, pushGateway }) =>
     await pushGateway.sendEach(db, reminders);
   });
 
+// A subscription reads as expired from midnight, so this can wait until its rider is awake.
 const expireAndRemind = async (services) => {
   const zones = await queryAll(services.pool, 'SELECT DISTINCT time_zone FROM organizations');
-  for (const { timeZone } of zones) await expireAndRemindIn(timeZone, services);
+  const now = services.clock.now();
+  for (const { timeZone } of zones) {
+    const morning = instantIn(timeZone, dateIn(timeZone, now), `${EXPIRY_REMINDER_HOUR}:00`);
+    if (now >= morning) await expireAndRemindIn(timeZone, services);
+  }
 };
 
-// Hourly, because each organization's day begins at its own midnight.
+// Hourly, because each organization has its own morning.
 export const subscriptionJobs = [
   { name: 'expire subscriptions', pattern: '5 * * * *', run: expireAndRemind },
 ];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 
-import { callerOn, sendFixTo, setUpDatabase, startProcess, tripLeavingNow } from './production.js';
+import { callerOn, noonTrip, sendFixTo, setUpDatabase, startProcess } from './production.js';
 import { inTransaction, queryAll } from '../../../server/database/query.js';
 import { cutDatabaseConnections, untilQueriesWaitForALock } from '../../support/database.js';
 import { STOPS } from '../../support/lines.js';
@@ -89,7 +89,7 @@ describe.each([
     });
 
   test('every scan and receipt that it acknowledged is stored', async () => {
-    const trip = await tripLeavingNow();
+    const trip = await noonTrip();
     const writes = await newWrites(trip, 10);
     const replies = writes.map(statusOf);
     const firstTwo = await Promise.all(replies.slice(0, 2));
@@ -103,7 +103,7 @@ describe.each([
   });
 
   test('half-written scans and receipts are stored once when they are sent again', async () => {
-    const trip = await tripLeavingNow();
+    const trip = await noonTrip();
     const writes = await newWrites(trip, 3);
     const statuses = await sendUntilHalfWritten(writes);
 
@@ -115,7 +115,7 @@ describe.each([
 });
 
 test('a rider goes live again untouched after the server is killed', async () => {
-  const trip = await tripLeavingNow();
+  const trip = await noonTrip();
   const { session } = await subscribedRider({ line: trip.line });
   const auth = { token: session.accessToken };
   const socket = io(production.url, { transports: ['websocket'], reconnectionDelayMax: 50, auth });

@@ -1,5 +1,5 @@
 import { createCaller } from '../../../dev/createCaller.js';
-import { dateAt, timeAt } from '../../../domain/time.js';
+import { dateIn } from '../../../server/localTime.js';
 import { clock } from '../../support/clock.js';
 import { newLine } from '../../support/lines.js';
 import { newOrganization } from '../../support/people.js';
@@ -19,9 +19,12 @@ export const startProcess = (settings) =>
 
 export const callerOn = ({ url }, person) => createCaller(url, person?.session.accessToken);
 
-export const tripLeavingNow = async () => {
-  const line = await newLine({ organization: await newOrganization({ timeZone: 'UTC' }) });
-  return runningTrip({ line, date: dateAt(clock.now(), 0), departAt: timeAt(clock.now(), 0) });
+/** A running trip in whichever time zone has noon now, so that the tests pass at any hour. */
+export const noonTrip = async () => {
+  const hoursWest = clock.now().getUTCHours() - 12;
+  const timeZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+  const line = await newLine({ organization: await newOrganization({ timeZone }) });
+  return runningTrip({ line, date: dateIn(timeZone, clock.now()), departAt: '12:00' });
 };
 
 export const sendFixTo = ({ url }, trip, { lat, lng }) =>

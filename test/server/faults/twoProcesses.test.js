@@ -1,4 +1,4 @@
-import { callerOn, sendFixTo, setUpDatabase, startProcess, tripLeavingNow } from './production.js';
+import { callerOn, noonTrip, sendFixTo, setUpDatabase, startProcess } from './production.js';
 import { addDaysTo } from '../../../domain/time.js';
 import { inTransaction } from '../../../server/database/query.js';
 import { cutDatabaseConnections, untilQueriesWaitForALock } from '../../support/database.js';
@@ -19,7 +19,7 @@ const startBoth = () => inParallel(2, () => startProcess());
 const stopEach = (processes) => Promise.all(processes.map(({ stop }) => stop()));
 
 test('jobs that two processes start together alert each rider once', async () => {
-  const { line, date } = await tripLeavingNow();
+  const { line, date } = await noonTrip();
   const lapsed = await subscribedRider({ line, endAt: addDaysTo(date, -2) });
   const ending = await subscribedRider({ line, endAt: addDaysTo(date, 2) });
 
@@ -47,7 +47,7 @@ describe('with two processes', () => {
   afterAll(() => stopEach([first, second]));
 
   test('a rider on one follows a bus on the other', async () => {
-    const trip = await tripLeavingNow();
+    const trip = await noonTrip();
     const rider = await subscribedRider({ line: trip.line });
     const pushed = nextEvent(await watching(rider, trip.line, second), 'trip:changed');
 
@@ -95,7 +95,7 @@ describe('with two processes', () => {
   });
 
   test('a rider goes live again untouched after both lose their database connections', async () => {
-    const trip = await tripLeavingNow();
+    const trip = await noonTrip();
     const socket = await watching(await subscribedRider({ line: trip.line }), trip.line, second);
     const pushed = nextEvent(socket, 'trip:changed');
 

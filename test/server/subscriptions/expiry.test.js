@@ -9,16 +9,14 @@ import {
   subscriptionOf,
   uploadReceipt,
 } from '../../support/subscriptions.js';
+import { alertsOf } from '../../support/trips.js';
 
 setUpServer();
 
-const alertsOf = async (rider, kind) => {
-  const { items } = await rider.call('GET /inbox');
-  return items.filter((item) => item.kind === kind);
-};
+beforeEach(() => clock.set(at('09:05')));
 
 const runJobsOn = (date) => {
-  clock.set(at('00:05', date));
+  clock.set(at('09:05', date));
   return runJobs();
 };
 
@@ -51,7 +49,7 @@ test('tells of an expiry once, though the job runs late and twice at once', asyn
   expect(await alertsOf(rider, 'subscription_expired')).toHaveLength(1);
 });
 
-test("waits for each organization's own midnight", async () => {
+test("waits for 09:00 in each organization's own time zone", async () => {
   const organization = await newOrganization({ timeZone: 'Europe/London' });
   const inLondon = await subscribedRider({
     line: await newLine({ organization }),
@@ -84,6 +82,15 @@ test.each([
   await runJobs();
 
   expect(await alertsOf(rider, 'subscription_expiring')).toHaveLength(count);
+});
+
+test('reminds nobody at night', async () => {
+  const rider = await subscribedRider({ endAt: '2027-02-10' });
+  clock.set(at('00:05'));
+
+  await runJobs();
+
+  expect(await alertsOf(rider, 'subscription_expiring')).toEqual([]);
 });
 
 test('does not remind again the next day', async () => {
