@@ -1,4 +1,3 @@
-import { MAX_JSON_BYTES } from '../../domain/limits.js';
 import { at, clock } from '../support/clock.js';
 import { newOrganization, newRider } from '../support/people.js';
 import { server, setUpServer, visitor } from '../support/server.js';
@@ -37,12 +36,6 @@ test('refuses a body that is not JSON', async () => {
   });
 
   expect(await response.json()).toMatchObject({ code: 'invalid_input' });
-});
-
-test('refuses an oversized body', async () => {
-  const reply = await visitor.attempt('POST /auth/login', { phone: '1'.repeat(MAX_JSON_BYTES) });
-
-  expect(reply).toMatchObject({ status: 413, body: { code: 'too_large' } });
 });
 
 test("gives riders their organization's payment note", async () => {

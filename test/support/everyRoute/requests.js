@@ -18,7 +18,7 @@ export const validRequest = async (route, scene) => {
   return { route, by: visitor, ...(await requests[route](scene)) };
 };
 
-export const addressOf = ({ route, params, query }) => {
+const addressOf = ({ route, params, query }) => {
   const fill = (_, name) => encodeURIComponent(params[name].toWellFormed());
   return `${route.replace(/:(\w+)/g, fill)}?${new URLSearchParams(query)}`;
 };
