@@ -18,17 +18,15 @@ export const frameAround = (places) => {
   return { lat, lng, latSpan, lngSpan };
 };
 
-// A whole line is often so long that its stops in town would be drawn on top of each other.
-const wayTo = (stop, stops) =>
-  stop === stops[0] ? stops : stops.slice(0, stops.indexOf(stop) + 1);
-
-/** The stop with the bus that the sheet speaks of, or else with the way that a bus will come. */
+/**
+ * The stop, the way to it, and the bus that the sheet speaks of. A whole line is often so long that
+ * its stops in town would be drawn on top of each other.
+ */
 export const frameFor = ({ lead }, stop, stops) => {
-  if (!lead || !hasPosition(lead.trip)) return frameAround(wayTo(stop, stops));
-  // With the stop behind the bus in view, the map holds still and the bus is seen to advance.
-  const lastCall = lead.trip.stops.findLast(({ passed }) => passed);
-  const behind = stops.filter(({ id }) => id === lastCall?.stopId);
-  return frameAround([stop, placeOfBus(lead.trip), ...behind]);
+  const way = stops.slice(0, stops.indexOf(stop) + 1);
+  if (!lead || !hasPosition(lead.trip)) return frameAround(way.length > 1 ? way : stops);
+  // With the stop behind the bus in view too, the map holds still and the bus is seen to advance.
+  return frameAround([placeOfBus(lead.trip), ...way.slice(-(lead.stopsAway + 1))]);
 };
 
 export const busesOf = ({ trips, now }) =>

@@ -123,6 +123,15 @@ describe('the markers', () => {
     });
   }
 
+  test('a bus that only moves keeps its marker', () => {
+    drawReadyMap();
+    const markerBefore = screen.getByTestId('bus');
+
+    screen.rerender(lineMap({ buses: [MOVED_BUS] }));
+
+    expect(screen.getByTestId('bus')).toBe(markerBefore);
+  });
+
   test('choosing a stop reorders no marker, which Android would lose track of', () => {
     drawReadyMap();
     const layers = () => STOPS.map(({ id }) => screen.getByTestId(id).props.zIndex);

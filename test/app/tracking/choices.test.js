@@ -55,6 +55,14 @@ describe('the frame of the map', () => {
     expect(STOPS.filter(isIn(frame))).toEqual([B, C]);
   });
 
+  test('holds the rest of a loop that the bus has still to drive', () => {
+    const backAtA = { ...D, lat: A.lat };
+    const loop = [A, B, C, backAtA];
+    const outlook = outlookAt('07:00', [bus({ atStop: A, seen: '07:00' })], { stop: backAtA });
+
+    expect(loop.filter(isIn(frameFor(outlook, backAtA, loop)))).toEqual(loop);
+  });
+
   test('holds the way to the stop when there is no bus', () => {
     const frame = frameFor(outlookAt('06:45', []), C, STOPS);
 
