@@ -7,6 +7,7 @@ import LeadTrip from './LeadTrip';
 import Shortcuts from './Shortcuts';
 import TripListRow from './TripListRow';
 import { MINUTE } from '../../../../../domain/time';
+import ListCell from '../../../../components/ListCell';
 import SearchBox from '../../../../components/SearchBox';
 import StateMessage from '../../../../components/StateMessage';
 import { usePullToRefresh } from '../../../../components/usePullToRefresh';
@@ -57,6 +58,7 @@ const TripList = ({ trips, children }) => {
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <TripListRow row={item} />}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={isSearching ? noMatches : null}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
