@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 
+import DialogHost from './components/DialogHost';
 import AccountCache from './state/AccountCache';
 import { navigationTheme } from './styles/theme';
 
@@ -8,7 +8,7 @@ import { navigationTheme } from './styles/theme';
 const NavigationRoot = ({ userId, children }) => (
   <AccountCache userId={userId}>
     <NavigationContainer theme={navigationTheme}>
-      <Portal.Host>{children}</Portal.Host>
+      <DialogHost>{children}</DialogHost>
     </NavigationContainer>
   </AccountCache>
 );

@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { Text } from 'react-native-paper';
 
 import ActionButton from './ActionButton';
 import Dialog from './Dialog';
-import ErrorNote from './ErrorNote';
+import { useFailure } from './useFailure';
 
 /**
  * Asks first, runs `onConfirm`, and closes; a failure keeps it open with the reason. Other props,
  * such as `label`, `kind` and `worksOffline`, go to the confirming ActionButton.
  */
 const ConfirmDialog = ({ title, body, dismissLabel, onConfirm, onDismiss, ...buttonProps }) => {
-  const [error, setError] = useState(null);
+  const [error, setError] = useFailure();
 
   const confirm = async () => {
     setError(null);
@@ -21,11 +20,11 @@ const ConfirmDialog = ({ title, body, dismissLabel, onConfirm, onDismiss, ...but
   return (
     <Dialog
       title={title}
+      error={error}
       dismissLabel={dismissLabel}
       onDismiss={onDismiss}
       action={<ActionButton {...buttonProps} onPress={confirm} onError={setError} />}>
       <Text variant="bodyLarge">{body}</Text>
-      <ErrorNote error={error} />
     </Dialog>
   );
 };

@@ -1,14 +1,22 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 
 import Button from './Button';
+import { useCoverScreens } from './DialogHost';
+import ErrorNote from './ErrorNote';
+import FormScrollView from './form/FormScrollView';
 import common from '../styles/common';
 import { colors, radius, space } from '../styles/theme';
 
-/** Open while it is mounted. It stays above the keyboard, and its content scrolls. */
-const Dialog = ({ title, action, dismissLabel, onDismiss, children }) => {
+/** Open while it is mounted. Its content scrolls; `error` and the buttons stay above the keyboard. */
+const Dialog = ({ title, error, action, dismissLabel, onDismiss, children }) => {
   const { t } = useTranslation();
+  useCoverScreens();
+
+  // KeyboardAvoidingView makes no room for a keyboard that was open before it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
@@ -18,13 +26,15 @@ const Dialog = ({ title, action, dismissLabel, onDismiss, children }) => {
             visible
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.close')}
+            style={styles.frame}
             contentContainerStyle={styles.dialog}>
-            <Text variant="titleLarge" role="heading">
-              {title}
-            </Text>
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <FormScrollView contentContainerStyle={styles.content}>
+              <Text variant="titleLarge" role="heading">
+                {title}
+              </Text>
               {children}
-            </ScrollView>
+            </FormScrollView>
+            <ErrorNote error={error} />
             <View style={[common.wrap, styles.buttons]}>
               <Button kind="text" label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
               {action}
@@ -37,11 +47,14 @@ const Dialog = ({ title, action, dismissLabel, onDismiss, children }) => {
 };
 
 const styles = StyleSheet.create({
+  frame: { padding: space.l },
+  // On iOS Paper makes this two views: the outer one shrinks, and the inner one is held to it.
   dialog: {
-    maxHeight: '90%',
+    flexShrink: 1,
+    maxHeight: '100%',
     gap: space.m,
-    marginHorizontal: space.l,
     padding: space.xl,
+    paddingBottom: space.l,
     borderRadius: radius.round,
     backgroundColor: colors.surface,
   },

@@ -21,7 +21,7 @@ const Row = ({ title, description, icon, start, onPress, end = onPress && chevro
           </Text>
         ) : null}
       </View>
-      {end}
+      {end && <View style={styles.end}>{end}</View>}
     </View>
   );
 
@@ -35,6 +35,8 @@ const Row = ({ title, description, icon, start, onPress, end = onPress && chevro
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: space.l, paddingVertical: space.m },
+  // With large text, a tag or a button would otherwise leave the title no room.
+  end: { maxWidth: '45%' },
 });
 
 export default Row;

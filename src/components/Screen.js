@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import OfflineLabel from './OfflineLabel';
 import TitlePill from './TitlePill';
+import FormScrollView from './form/FormScrollView';
 import { usePullToRefresh } from './usePullToRefresh';
 import common from '../styles/common';
 import { colors, space } from '../styles/theme';
@@ -15,23 +16,22 @@ const Screen = ({ title, actions, footer, scrolls = true, pullsToRefresh = false
   const pullToRefresh = usePullToRefresh();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={common.fill}>
+    <SafeAreaView style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={common.fill}>
         {title ? <TitlePill title={title} actions={actions} /> : null}
         <OfflineLabel />
         {scrolls ? (
-          <ScrollView
+          <FormScrollView
             contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
             refreshControl={pullsToRefresh ? <RefreshControl {...pullToRefresh} /> : undefined}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={common.fill}>{children}</View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 };
 

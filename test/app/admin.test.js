@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { choose, launch, pickDate, pickTime, press, select, type } from './support/actions';
-import { fakeWorld, loseSignal } from './support/fakeWorld';
+import { fakeWorld, loseSignal, passTime } from './support/fakeWorld';
 import { aDeletionRequest, aSupervisor, STOPS } from '../../dev/fakeServer/records';
+import { SECOND } from '../../domain/time';
 
 const openAdmin = async (...rows) => {
   const world = await fakeWorld({ user: { role: 'admin' } });
@@ -26,6 +27,50 @@ test('sends a new line again under the same id after a failure', async () => {
   const [first, second] = bodiesSentTo(server, 'POST /admin/lines');
   expect(first).toMatchObject({ id: expect.any(String), name: 'Haram', number: 4 });
   expect(second).toEqual(first);
+});
+
+test('keeps a correction made after a try whose reply may have been lost', async () => {
+  const { server } = await openAdmin('Maadi', 'Plans', 'Add plan');
+  server.refuse('POST /admin/lines/:id/plans', 500, 'server_error');
+  await type('Length in days', '30');
+  await type('Price', '90');
+  await press('Save');
+  server.answerAsUsual('POST /admin/lines/:id/plans');
+
+  await type('Price', '900');
+  await press('Save');
+
+  expect(bodiesSentTo(server, 'PATCH /admin/plans/:id')).toMatchObject([{ price: 900 }]);
+});
+
+test('stays on the list when a slow save ends after its form was left', async () => {
+  const { server } = await openAdmin('Maadi', 'Stops', 'Basateen');
+  server.delay('PATCH /admin/stops/:id', 5 * SECOND, STOPS[1]);
+  await press('Save');
+  await press('Back');
+
+  await passTime(5 * SECOND);
+
+  expect(screen.getByRole('button', { name: 'Add stop' })).toBeOnTheScreen();
+});
+
+test('says that a save failed after its form was left', async () => {
+  const { server } = await openAdmin('Maadi', 'Stops', 'Basateen');
+  server.hang('PATCH /admin/stops/:id');
+  await press('Save');
+  await press('Back');
+
+  await passTime(15 * SECOND);
+
+  expect(screen.getByText(/The server did not answer/)).toBeOnTheScreen();
+});
+
+test('keeps a screen reader from what is behind a dialog', async () => {
+  await openAdmin('Maadi');
+
+  await press('Delete line');
+
+  expect(screen.queryByRole('button', { name: 'Make inactive' })).not.toBeOnTheScreen();
 });
 
 test('asks before leaving a form with typing in it', async () => {

@@ -9,7 +9,7 @@ const ChoiceField = ({ form, name, label, hint, options }) => {
   const { field, fieldState } = useController({ control: form.control, name });
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field field={field} label={label} hint={hint} error={fieldState.error}>
       <Panel holdsRows>
         <Options label={label} options={options} chosen={field.value} onChoose={field.onChange} />
       </Panel>

@@ -31,7 +31,7 @@ const DateTimeField = ({ form, name, mode, label, hint }) => {
   };
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field field={field} label={label} hint={hint} error={fieldState.error}>
       <PickerBox
         label={label}
         text={field.value ? toText(field.value) : undefined}

@@ -1,16 +1,32 @@
+import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useScrollToView } from './FormScrollView';
 import common from '../../styles/common';
 import { colors, space } from '../../styles/theme';
 
-/** The label above an input, and its error or hint under it. */
-const Field = ({ label, hint, error, children }) => {
+/**
+ * The label above an input, and its error or hint under it. A form focuses its first wrong `field`:
+ * that calls `onFocus`, and scrolls the field into sight with its error.
+ */
+const Field = ({ field, label, hint, error, onFocus, children }) => {
   const { t } = useTranslation();
+  const view = useRef(null);
+  const scrollToView = useScrollToView();
+
+  useImperativeHandle(field.ref, () => ({
+    focus: () => {
+      // The form may still hold a field that has left the screen.
+      if (!view.current) return;
+      onFocus?.();
+      scrollToView(view.current);
+    },
+  }));
 
   return (
-    <View style={styles.field}>
+    <View ref={view} style={styles.field}>
       <Text variant="labelLarge">{label}</Text>
       {children}
       {error && (

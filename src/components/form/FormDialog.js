@@ -1,7 +1,6 @@
 import { useIsOffline } from '../../state/connection';
 import Button from '../Button';
 import Dialog from '../Dialog';
-import ErrorNote from '../ErrorNote';
 
 /** A form of a field or two in a dialog. `label` and `kind` are its button's. */
 const FormDialog = ({ form, label, kind, children, ...props }) => {
@@ -11,6 +10,7 @@ const FormDialog = ({ form, label, kind, children, ...props }) => {
   return (
     <Dialog
       {...props}
+      error={form.failure}
       action={
         <Button
           label={label}
@@ -21,7 +21,6 @@ const FormDialog = ({ form, label, kind, children, ...props }) => {
         />
       }>
       {children}
-      <ErrorNote error={form.failure} />
     </Dialog>
   );
 };

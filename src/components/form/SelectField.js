@@ -30,7 +30,7 @@ const SelectField = ({ form, name, label, hint, options }) => {
   };
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field field={field} label={label} hint={hint} error={fieldState.error}>
       <PickerBox
         label={label}
         text={options.find(({ value }) => value === field.value)?.title}

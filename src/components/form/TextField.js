@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 
 import Field from './Field';
@@ -5,12 +6,18 @@ import InputBox from '../InputBox';
 
 const TextField = ({ form, name, label, hint, ...props }) => {
   const { field, fieldState } = useController({ control: form.control, name });
-  const { ref, value, onChange, onBlur } = field;
+  const { value, onChange, onBlur } = field;
+  const input = useRef(null);
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field
+      field={field}
+      label={label}
+      hint={hint}
+      error={fieldState.error}
+      onFocus={() => input.current.focus()}>
       <InputBox
-        ref={ref}
+        ref={input}
         aria-label={label}
         value={value ?? ''}
         onChangeText={onChange}

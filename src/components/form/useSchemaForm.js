@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+
+import { useFailure } from '../useFailure';
 
 /**
  * A form checked by the schema that the server uses. `form.submit()` passes clean values to
@@ -8,7 +9,7 @@ import { useForm } from 'react-hook-form';
  */
 export const useSchemaForm = ({ schema, defaultValues, onSubmit }) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const [failure, setFailure] = useState(null);
+  const [failure, setFailure] = useFailure();
   const { isSubmitting } = form.formState;
 
   const send = form.handleSubmit(async (values) => {

@@ -54,7 +54,7 @@ export default {
     university: { to_site: 'إلى الجامعة', from_site: 'من الجامعة' },
     company: { to_site: 'إلى العمل', from_site: 'من العمل' },
   },
-  planKinds: { monthly: 'شهري', semester: 'فصلي' },
+  planKinds: { monthly: 'شهري', semester: 'فصل دراسي' },
   tripStatuses: {
     scheduled: 'لم تبدأ',
     running: 'في الطريق',

@@ -17,7 +17,7 @@ export default {
     pending_review: 'قيد المراجعة',
     active: 'مفعَّل',
     rejected: 'مرفوض',
-    expired: 'منتهٍ',
+    expired: 'منتهي الصلاحية',
     cancelled: 'ملغى',
   },
   until: 'حتى {{date}}',
@@ -79,7 +79,6 @@ export default {
   reference: 'الرقم المرجعي',
   referenceHint: 'كما يظهر في الإيصال أو في رسالة التحويل.',
   noRenewals: 'التجديد متوقف على هذا الخط حاليًا. اسأل المشرف قبل أن تدفع.',
-  addPhotoFirst: 'أضف صورة الإيصال أولًا.',
   sendReceipt: 'إرسال الإيصال',
   receiptSent: 'أُرسل الإيصال للمراجعة',
   keptAsDraft: 'حُفظ كمسودة. أرسله عند عودة الاتصال.',
@@ -90,7 +89,7 @@ export default {
 
   receipts: 'الإيصالات',
   receiptStatuses: {
-    pending: 'لدى المشرف',
+    pending: 'قيد المراجعة',
     approved: 'مقبول',
     rejected: 'مرفوض',
     withdrawn: 'لم يُراجَع',

@@ -62,6 +62,7 @@ export default {
   editStop: 'Edit stop',
   stopName: 'Stop name',
   offset: 'Minutes after departure',
+  newStopOffsetHint: 'A new stop goes last, so enter {{minutes}} or more.',
   coordinates: 'Coordinates',
   tapOrPaste: 'Tap the map, or paste them from a map app.',
   paste: 'Paste them from a map app.',

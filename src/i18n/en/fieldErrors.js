@@ -8,10 +8,12 @@ export default {
   phone_invalid: 'Enter a mobile number, such as 01012345678.',
   password_short: 'Use at least 8 characters.',
   code_invalid: 'Enter the 6 digits.',
+  photo_required: 'Add a photo of the receipt first.',
   amount_invalid: 'Enter an amount, such as 1500 or 1500.50.',
   whole_number: 'Enter a whole number.',
   currency_invalid: 'Enter a three-letter code, such as EGP.',
-  coordinates_invalid: 'Enter a latitude and a longitude, such as 30.0444, 31.2357.',
+  coordinates_invalid:
+    'Enter a latitude and a longitude, such as 30.0444, 31.2357. A short link has none: hold the place in a map app and copy its numbers.',
   date_invalid: 'Check the year.',
   before_start: 'This cannot be before the first day.',
   term_too_long: 'Trips can be made for up to a year at a time.',

@@ -77,7 +77,6 @@ export default {
   reference: 'Reference number',
   referenceHint: 'As shown on the receipt or the transfer message.',
   noRenewals: 'This line is not taking renewals now. Ask your supervisor before you pay.',
-  addPhotoFirst: 'Add a photo of the receipt first.',
   sendReceipt: 'Send receipt',
   receiptSent: 'Receipt sent for review',
   keptAsDraft: 'Saved as a draft. Send it once online.',

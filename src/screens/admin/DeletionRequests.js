@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import AskFirstButton from './components/AskFirstButton';
 import ListScreen from './components/ListScreen';
+import AskFirstButton from '../../components/AskFirstButton';
 import Note from '../../components/Note';
 import Row from '../../components/Row';
 import StateMessage from '../../components/StateMessage';

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import FormScreen from './components/FormScreen';
 import { organizationChangeSchema } from '../../../domain/schemas/admin';
+import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
+import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useWrite } from '../../state/api';
 import { useUser } from '../../state/user';
 
-const PaymentNote = ({ navigation }) => {
+const PaymentNote = () => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const write = useWrite();
   const form = useSchemaForm({
     schema: organizationChangeSchema,
     defaultValues: { paymentNote: useUser().organization.paymentNote },
     onSubmit: async (values) => {
       await write('PATCH /admin/organization', values);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { homeWith, UNPAID } from './riderWorld';
 import {
+  aLine,
   aLiveTrip,
   aPlan,
   aReceipt,
@@ -125,6 +126,22 @@ describe('Subscribe', () => {
     });
   });
 
+  test('starts with the campus as the drop-off on a line to it', async () => {
+    await openLine();
+
+    await press('Subscribe');
+
+    expect(screen.getByRole('button', { name: 'Drop-off stop' })).toHaveTextContent(/Delta Gate/);
+  });
+
+  test('starts with the first stop as the pickup on a line from the campus', async () => {
+    await openLine({ answers: { 'GET /lines/:id': aLine({ direction: 'from_site' }) } });
+
+    await press('Subscribe');
+
+    expect(screen.getByRole('button', { name: 'Pickup stop' })).toHaveTextContent(/Arab Square/);
+  });
+
   test('offers only the stops after the pickup for the drop-off', async () => {
     await openLine();
     await press('Subscribe');
@@ -195,6 +212,12 @@ describe('My subscriptions & receipts', () => {
 
     expect(server.requestsTo('POST /subscriptions/:id/cancel')).toHaveLength(1);
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('leads to the lines when the only subscription is cancelled', async () => {
+    await openSubscriptions([{ ...UNPAID, status: 'cancelled' }]);
+
+    expect(screen.getByRole('button', { name: 'Browse lines' })).toBeOnTheScreen();
   });
 
   test('does not offer to cancel an active one', async () => {

@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import AskFirstButton from './AskFirstButton';
-import { GO_BACK_UNASKED } from '../../../components/form/LeaveGuard';
+import AskFirstButton from '../../../components/AskFirstButton';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useWrite } from '../../../state/api';
 
 /** Deletes the record that the screen shows, and leaves the screen. */
 const DeleteButton = ({ path, ...props }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const write = useWrite();
 
   const deleteAndLeave = async () => {
     await write(`DELETE ${path}`);
-    navigation.dispatch(GO_BACK_UNASKED);
+    closeScreen();
   };
 
   return <AskFirstButton confirmLabel={t('common.delete')} onConfirm={deleteAndLeave} {...props} />;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import { useWrite } from '../../../state/api';
 import { useDevice } from '../../../state/device';
@@ -6,11 +6,19 @@ import { useDevice } from '../../../state/device';
 /** Saves a form's values to `record` under `editAt`, or without one adds them at `addAt`. */
 export const useSaveRecord = ({ record, addAt, editAt }) => {
   const write = useWrite();
-  // One id for every try, so that a try whose reply was lost adds no twin.
-  const [newId] = useState(useDevice().system.newId);
+  const { system } = useDevice();
+  const newId = useRef(null);
 
-  return (values) =>
-    record
-      ? write(`PATCH ${editAt}/${record.id}`, values)
-      : write(`POST ${addAt}`, { ...values, id: newId });
+  const edit = (id, values) => write(`PATCH ${editAt}/${id}`, values);
+
+  // Every try has the same id, so one whose reply was lost adds no twin. The server then keeps
+  // that try's values, so a later try sends its own as an edit too.
+  const add = async (values) => {
+    const isFirstTry = newId.current === null;
+    newId.current ??= system.newId();
+    const added = await write(`POST ${addAt}`, { ...values, id: newId.current });
+    return isFirstTry ? added : edit(added.id, values);
+  };
+
+  return (values) => (record ? edit(record.id, values) : add(values));
 };

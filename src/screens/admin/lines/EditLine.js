@@ -5,12 +5,12 @@ import { LINE_COLORS } from '../../../../domain/lineColors';
 import { DIRECTIONS, lineSchema } from '../../../../domain/schemas/admin';
 import Loaded from '../../../components/Loaded';
 import ChoiceField from '../../../components/form/ChoiceField';
+import FormScreen from '../../../components/form/FormScreen';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useDirectionName } from '../../../components/useDirectionName';
 import { useGovernorates } from '../../../state/governorates';
-import FormScreen from '../components/FormScreen';
 import { useSaveRecord } from '../components/useSaveRecord';
 
 const NEW_LINE = {
@@ -32,7 +32,7 @@ const EditLine = ({ navigation, route }) => {
     defaultValues: line ? { ...line, number: String(line.number) } : NEW_LINE,
     onSubmit: async (values) => {
       const { id } = await save(values);
-      navigation.popTo('LineSetup', { lineId: id });
+      if (navigation.isFocused()) navigation.popTo('LineSetup', { lineId: id });
     },
   });
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { PLAN_KINDS, planSchema } from '../../../../domain/schemas/admin';
 import Note from '../../../components/Note';
 import ChoiceField from '../../../components/form/ChoiceField';
+import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import DeleteButton from '../components/DeleteButton';
-import FormScreen from '../components/FormScreen';
 import { useSaveRecord } from '../components/useSaveRecord';
 
 const NEW_PLAN = { kind: 'monthly', price: '', currency: 'EGP', durationDays: '' };
@@ -18,9 +19,10 @@ const toFormValues = ({ kind, price, currency, durationDays }) => ({
   durationDays: String(durationDays),
 });
 
-const EditPlan = ({ navigation, route }) => {
+const EditPlan = ({ route }) => {
   const { lineId, plan } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const addAt = `/admin/lines/${lineId}/plans`;
   const save = useSaveRecord({ record: plan, addAt, editAt: '/admin/plans' });
   const form = useSchemaForm({
@@ -28,7 +30,7 @@ const EditPlan = ({ navigation, route }) => {
     defaultValues: toFormValues(plan ?? NEW_PLAN),
     onSubmit: async (values) => {
       await save(values);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

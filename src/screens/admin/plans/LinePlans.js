@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import Row from '../../../components/Row';
 import StateMessage from '../../../components/StateMessage';
-import { formatMoney } from '../../../i18n/format';
+import { describePlan } from '../../../i18n/describePlan';
 import { usePlans } from '../../../state/lines';
 import ListScreen from '../components/ListScreen';
 
 const LinePlans = ({ navigation, route }) => {
   const { lineId } = route.params;
   const { t } = useTranslation();
-
-  const termsOf = ({ price, currency, durationDays }) =>
-    `${formatMoney(price, currency)} · ${t('common.days', { count: durationDays })}`;
 
   return (
     <ListScreen
@@ -28,8 +25,7 @@ const LinePlans = ({ navigation, route }) => {
       }
       renderRow={(plan) => (
         <Row
-          title={t(`common.planKinds.${plan.kind}`)}
-          description={termsOf(plan)}
+          {...describePlan(plan)}
           onPress={() => navigation.navigate('EditPlan', { lineId, plan })}
         />
       )}

@@ -4,11 +4,12 @@ import PlaceField from './components/PlaceField';
 import { readCoordinates, writeCoordinates } from '../../../../domain/coordinates';
 import { stopSchema } from '../../../../domain/schemas/admin';
 import { readWith } from '../../../../domain/schemas/fields';
+import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useStops } from '../../../state/lines';
 import DeleteButton from '../components/DeleteButton';
-import FormScreen from '../components/FormScreen';
 import { useSaveRecord } from '../components/useSaveRecord';
 
 // The form takes latitude and longitude as one pasted text.
@@ -16,13 +17,15 @@ const stopFormSchema = stopSchema
   .pick({ name: true, scheduledOffsetMin: true })
   .extend({ place: readWith(readCoordinates, 'coordinates_invalid') });
 
-const EditStop = ({ navigation, route }) => {
+const EditStop = ({ route }) => {
   const { lineId, stop } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const otherStops = useStops(lineId).data?.filter(({ id }) => id !== stop?.id) ?? [];
   const addAt = `/admin/lines/${lineId}/stops`;
   const save = useSaveRecord({ record: stop, addAt, editAt: '/admin/stops' });
-  const firstOffset = otherStops.length === 0 ? 0 : '';
+  const lastStop = otherStops.at(-1);
+  const firstOffset = lastStop ? '' : 0;
   const form = useSchemaForm({
     schema: stopFormSchema,
     defaultValues: {
@@ -32,7 +35,7 @@ const EditStop = ({ navigation, route }) => {
     },
     onSubmit: async ({ place, ...values }) => {
       await save({ ...values, ...place });
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -43,6 +46,11 @@ const EditStop = ({ navigation, route }) => {
         form={form}
         name="scheduledOffsetMin"
         label={t('admin.offset')}
+        hint={
+          !stop &&
+          lastStop &&
+          t('admin.newStopOffsetHint', { minutes: lastStop.scheduledOffsetMin })
+        }
         keyboardType="number-pad"
       />
       <PlaceField form={form} otherStops={otherStops} />

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import AskFirstButton from '../../../components/AskFirstButton';
 import Row from '../../../components/Row';
 import StateMessage from '../../../components/StateMessage';
 import { formatPhone } from '../../../i18n/format';
 import { useWrite } from '../../../state/api';
 import { useList } from '../../../state/queries';
-import AskFirstButton from '../components/AskFirstButton';
 import ListScreen from '../components/ListScreen';
 
 const LineSupervisors = ({ navigation, route }) => {

@@ -5,17 +5,19 @@ import WeekdaysField from './components/WeekdaysField';
 import { tripChangeSchema, tripsSchema } from '../../../../domain/schemas/admin';
 import Panel from '../../../components/Panel';
 import DateTimeField from '../../../components/form/DateTimeField';
+import FormScreen from '../../../components/form/FormScreen';
 import Options from '../../../components/form/Options';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useWrite } from '../../../state/api';
 import { useToday } from '../../../state/subscriptions';
 import { useToast } from '../../../state/toast';
-import FormScreen from '../components/FormScreen';
 
 const SUNDAY_TO_THURSDAY = [0, 1, 2, 3, 4];
 
-const AddTrips = ({ navigation, route }) => {
+const AddTrips = ({ route }) => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const write = useWrite();
   const toast = useToast();
   const [repeats, setRepeats] = useState(true);
@@ -29,7 +31,7 @@ const AddTrips = ({ navigation, route }) => {
     onSubmit: async (values) => {
       const { items } = await write(`POST /admin/lines/${route.params.lineId}/trips`, values);
       toast(t('admin.tripsAdded', { count: items.length }));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const repeatOptions = [

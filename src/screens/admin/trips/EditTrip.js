@@ -2,22 +2,24 @@ import { useTranslation } from 'react-i18next';
 
 import { tripChangeSchema } from '../../../../domain/schemas/admin';
 import DateTimeField from '../../../components/form/DateTimeField';
+import FormScreen from '../../../components/form/FormScreen';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { formatDay } from '../../../i18n/format';
 import { useWrite } from '../../../state/api';
 import DeleteButton from '../components/DeleteButton';
-import FormScreen from '../components/FormScreen';
 
-const EditTrip = ({ navigation, route }) => {
+const EditTrip = ({ route }) => {
   const { id, date, departAt } = route.params.trip;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const write = useWrite();
   const form = useSchemaForm({
     schema: tripChangeSchema,
     defaultValues: { date, departAt },
     onSubmit: async (values) => {
       await write(`PATCH /admin/trips/${id}`, values);
-      navigation.goBack();
+      closeScreen();
     },
   });
   const when = { day: formatDay(date), time: departAt };

@@ -11,25 +11,32 @@ import { useSubscriptions } from '../../../state/subscriptions';
 const Subscriptions = ({ navigation }) => {
   const { t } = useTranslation();
   const subscriptionsQuery = useSubscriptions();
+  const browseLines = (
+    <Button label={t('rider.browseLines')} onPress={() => navigation.navigate('Lines')} />
+  );
 
   return (
     <Screen title={t('rider.subscriptions')} pullsToRefresh>
       <Loaded queries={[subscriptionsQuery]}>
         {(subscriptions) =>
-          subscriptions.map((subscription) => (
-            <SubscriptionPanel
-              key={subscription.id}
-              subscription={subscription}
-              isCurrent={isCurrent(subscription, subscriptions)}
-            />
-          ))
+          subscriptions.length === 0 ? (
+            <StateMessage icon="receipt-text-outline" title={t('rider.noSubscription')}>
+              {browseLines}
+            </StateMessage>
+          ) : (
+            <>
+              {subscriptions.map((subscription) => (
+                <SubscriptionPanel
+                  key={subscription.id}
+                  subscription={subscription}
+                  isCurrent={isCurrent(subscription, subscriptions)}
+                />
+              ))}
+              {subscriptions.every(({ status }) => status === 'cancelled') && browseLines}
+            </>
+          )
         }
       </Loaded>
-      {subscriptionsQuery.data?.length === 0 && (
-        <StateMessage icon="receipt-text-outline" title={t('rider.noSubscription')}>
-          <Button label={t('rider.browseLines')} onPress={() => navigation.navigate('Lines')} />
-        </StateMessage>
-      )}
     </Screen>
   );
 };

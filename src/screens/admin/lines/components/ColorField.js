@@ -13,7 +13,7 @@ const ColorField = ({ form }) => {
   const { field } = useController({ control: form.control, name: 'color' });
 
   return (
-    <Field label={t('admin.color')}>
+    <Field field={field} label={t('admin.color')}>
       <View role="radiogroup" style={common.wrap}>
         {Object.entries(LINE_COLORS).map(([name, color]) => (
           <TouchableRipple

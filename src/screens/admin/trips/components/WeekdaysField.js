@@ -20,7 +20,7 @@ const WeekdaysField = ({ form }) => {
     );
 
   return (
-    <Field label={t('admin.weekdays')} error={fieldState.error}>
+    <Field field={field} label={t('admin.weekdays')} error={fieldState.error}>
       <View style={common.wrap}>
         {SUNDAY_TO_SATURDAY.map((day) => (
           <Button

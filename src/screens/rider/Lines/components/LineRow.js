@@ -35,7 +35,7 @@ const LineRow = ({ line }) => {
 };
 
 const styles = StyleSheet.create({
-  fee: { alignItems: 'flex-end', maxWidth: '35%' },
+  fee: { alignItems: 'flex-end' },
 });
 
 export default LineRow;

@@ -35,7 +35,11 @@ const PhotoField = ({ form, subscriptionId }) => {
   };
 
   return (
-    <Field label={t('rider.photo')} hint={t('rider.photoHint')} error={fieldState.error}>
+    <Field
+      field={field}
+      label={t('rider.photo')}
+      hint={t('rider.photoHint')}
+      error={fieldState.error}>
       <View style={common.stack}>
         {photo && (
           <Image

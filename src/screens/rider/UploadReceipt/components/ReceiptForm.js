@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,16 +9,17 @@ import PhotoField from './PhotoField';
 import SendReceipt from './SendReceipt';
 import { receiptSchema } from '../../../../../domain/schemas/subscriptions';
 import Screen from '../../../../components/Screen';
+import { useCloseScreen } from '../../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { useDraft } from '../../../../state/drafts/drafts';
 import { useSendDraft } from '../../../../state/drafts/useSendDraft';
 import { useToast } from '../../../../state/toast';
 
-const schema = receiptSchema.extend({ photo: z.string('required') });
+const schema = receiptSchema.extend({ photo: z.string('photo_required') });
 
 const ReceiptForm = ({ subscription }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const toast = useToast();
   const { id, amountDue } = subscription;
   const draft = useDraft(id);
@@ -31,7 +31,7 @@ const ReceiptForm = ({ subscription }) => {
     onSubmit: async (values) => {
       await sendDraft(values);
       toast(t('rider.receiptSent'));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
 

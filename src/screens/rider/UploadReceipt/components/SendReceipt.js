@@ -1,4 +1,3 @@
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 
@@ -9,16 +8,14 @@ import common from '../../../../styles/common';
 /** The form's button. With no signal, word that the draft is safe takes the place of the error. */
 const SendReceipt = ({ form, hasDraft }) => {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control: form.control });
   const waitsForSignal = useIsOffline() && hasDraft;
   const failure = waitsForSignal ? null : form.failure;
 
-  // The photo's own error can be out of sight while the keyboard is open.
   return (
     <>
-      {(waitsForSignal || errors.photo) && (
+      {waitsForSignal && (
         <Text variant="bodyMedium" aria-live="polite" style={common.centered}>
-          {t(waitsForSignal ? 'rider.keptAsDraft' : 'rider.addPhotoFirst')}
+          {t('rider.keptAsDraft')}
         </Text>
       )}
       <Submit form={{ ...form, failure }} label={t('rider.sendReceipt')} />

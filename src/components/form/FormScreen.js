@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Screen from '../../../components/Screen';
-import LeaveGuard from '../../../components/form/LeaveGuard';
-import Submit from '../../../components/form/Submit';
+import Screen from '../Screen';
+import LeaveGuard from './LeaveGuard';
+import Submit from './Submit';
 
 const FormScreen = ({ form, title, submitLabel, children }) => {
   const { t } = useTranslation();
