@@ -8,7 +8,16 @@ const FORWARD_ICON = { source: 'chevron-right', direction: 'auto' };
 const chevron = <Icon source={FORWARD_ICON} size={24} color={colors.outline} />;
 
 /** A line of a list. One that can be pressed ends in a chevron, unless `end` is given or null. */
-const Row = ({ title, description, icon, start, onPress, end = onPress && chevron, ...props }) => {
+const Row = ({
+  title,
+  description,
+  icon,
+  start,
+  onPress,
+  end = onPress && chevron,
+  children,
+  ...props
+}) => {
   const content = (
     <View style={[common.row, styles.row]}>
       {icon && <Icon source={icon} size={24} color={colors.teal} />}
@@ -20,6 +29,7 @@ const Row = ({ title, description, icon, start, onPress, end = onPress && chevro
             {description}
           </Text>
         ) : null}
+        {children}
       </View>
       {end && <View style={styles.end}>{end}</View>}
     </View>

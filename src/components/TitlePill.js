@@ -7,6 +7,8 @@ import IconButton from './IconButton';
 import { colors, radius, space } from '../styles/theme';
 
 const BACK_ICON = { source: 'arrow-left', direction: 'auto' };
+// The pill does not scroll, so a larger title would leave a form no room above the keyboard.
+const MAX_TITLE_SCALE = 1.4;
 
 /** The white pill on top of every screen. `children` take the place of a plain title. */
 const TitlePill = ({ title, actions, style, children }) => {
@@ -21,7 +23,12 @@ const TitlePill = ({ title, actions, style, children }) => {
         <IconButton icon={BACK_ICON} label={t('common.back')} onPress={() => navigation.goBack()} />
       )}
       {children ?? (
-        <Text variant="titleMedium" role="heading" numberOfLines={2} style={styles.title}>
+        <Text
+          variant="titleMedium"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}>
           {title}
         </Text>
       )}

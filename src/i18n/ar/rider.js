@@ -47,7 +47,7 @@ export default {
   noGovernorateHint: 'اختر محافظتك لتظهر لك خطوطها.',
   noLines: 'لا توجد خطوط في هذه المحافظة بعد',
   noLinesHint: 'جرّب محافظة أخرى، أو تواصل مع {{organization}}.',
-  perMonth: 'شهريًا',
+  perMonth: '{{fee}} شهريًا',
 
   lineDetail: 'تفاصيل الخط',
   stopsAndTimes: 'المحطات والمواعيد',

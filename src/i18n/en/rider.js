@@ -44,7 +44,7 @@ export default {
   noGovernorateHint: 'Choose your governorate to see its lines.',
   noLines: 'No lines in this governorate yet',
   noLinesHint: 'Try another governorate, or ask {{organization}}.',
-  perMonth: 'a month',
+  perMonth: '{{fee}} a month',
 
   lineDetail: 'Line details',
   stopsAndTimes: 'Stops and times',
