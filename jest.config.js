@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // These packages ship only as ES modules or as React Native source, so Babel has to read them.
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
@@ -12,7 +14,11 @@ const UNCOMPILED_PACKAGES = [
   'yocto-queue',
 ];
 
-const shared = { transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`] };
+const shared = {
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  globalSetup: '<rootDir>/test/support/createTemplate.js',
+  globalTeardown: '<rootDir>/test/support/dropScratchDatabases.js',
+};
 
 const onNode = {
   ...shared,
@@ -30,27 +36,18 @@ const onPhone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setUp.js'],
 });
 
-const withDatabase = {
-  globalSetup: '<rootDir>/test/support/createTemplate.js',
-  globalTeardown: '<rootDir>/test/support/dropScratchDatabases.js',
-};
+const testsIn = (...folders) => ({
+  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.js`),
+});
 
-const testsIn = (folder) => ({ testMatch: [`<rootDir>/test/${folder}/**/*.test.js`] });
-
+// Each project compiles React Native anew, so there are as few as can be.
 export default {
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  // A server under test opens up to 15 of PostgreSQL's usual 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
-    { displayName: 'node', ...onNode, ...withDatabase, ...testsIn('{domain,server,dev,build}') },
-    { displayName: 'ios', ...onPhone('ios'), ...testsIn('app') },
-    { displayName: 'android', ...onPhone('android'), ...testsIn('app') },
-    { displayName: 'acceptance', ...onPhone('android'), ...withDatabase, ...testsIn('acceptance') },
-    {
-      displayName: 'acceptance-ios',
-      ...onPhone('ios'),
-      ...withDatabase,
-      ...testsIn('acceptance/signIn'),
-    },
-    { displayName: 'browser', ...onNode, ...withDatabase, ...testsIn('browser') },
+    { displayName: 'node', ...onNode, ...testsIn('domain', 'server', 'dev', 'build', 'browser') },
+    { displayName: 'android', ...onPhone('android'), ...testsIn('app', 'acceptance') },
+    { displayName: 'ios', ...onPhone('ios'), ...testsIn('app', 'acceptance/signIn') },
   ],
 };
