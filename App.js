@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import Main from './src/Main';
+import SessionGate from './src/SessionGate';
 import Startup from './src/Startup';
 import i18n from './src/i18n';
 import Crashed from './src/screens/Crashed';
@@ -24,7 +24,7 @@ const App = ({ device }) => {
             <PaperProvider theme={theme}>
               <ErrorBoundary FallbackComponent={Crashed} onError={device.reportCrash}>
                 <Startup>
-                  <Main />
+                  <SessionGate />
                 </Startup>
               </ErrorBoundary>
             </PaperProvider>

@@ -1,8 +1,8 @@
 import { useAccountSync } from './state/account';
-import { useAlertDelivery } from './state/alerts';
+import { useAlertDelivery } from './state/alerts/delivery';
 import { useDraftUpkeep } from './state/drafts/useDraftUpkeep';
-import { useScanSync } from './state/scans';
-import { useSharingUpkeep } from './state/sharing';
+import { useSharingUpkeep } from './state/onTrip/useSharingUpkeep';
+import { useScanSync } from './state/scanning/useScanSync';
 import { useLockAfterAbsence } from './state/signIn/lock';
 import { useSignOutOnRefusal } from './state/signIn/signOut';
 import { useSocketConnection } from './state/socket';

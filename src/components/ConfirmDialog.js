@@ -2,7 +2,7 @@ import { Text } from 'react-native-paper';
 
 import ActionButton from './ActionButton';
 import Dialog from './Dialog';
-import { useFailure } from './useFailure';
+import { useFailure } from '../state/useFailure';
 
 /**
  * Asks first, runs `onConfirm`, and closes; a failure keeps it open with the reason. Other props,

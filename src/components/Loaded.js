@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import Button from './Button';
 import StateMessage from './StateMessage';
-import { usePullToRefresh } from './usePullToRefresh';
 import { describeError } from '../i18n/describeError';
+import { usePullToRefresh } from '../state/usePullToRefresh';
 import { colors, space } from '../styles/theme';
 
 /** Calls `children` with each query's data once all have some. Until then it shows why not. */

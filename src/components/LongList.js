@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import ListCell from './ListCell';
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePullToRefresh } from '../state/usePullToRefresh';
 import { colors, radius, space } from '../styles/theme';
 
 const idOf = (item) => item.id;

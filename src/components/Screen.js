@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import OfflineLabel from './OfflineLabel';
 import TitlePill from './TitlePill';
 import FormScrollView from './form/FormScrollView';
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePullToRefresh } from '../state/usePullToRefresh';
 import common from '../styles/common';
 import { colors, space } from '../styles/theme';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { useFailure } from '../useFailure';
+import { useFailure } from '../../state/useFailure';
 
 /**
  * A form checked by the schema that the server uses. `form.submit()` passes clean values to

@@ -7,7 +7,7 @@ import Row from '../../components/Row';
 import SectionTitle from '../../components/SectionTitle';
 import StateMessage from '../../components/StateMessage';
 import Tag from '../../components/Tag';
-import { useDirectionName } from '../../components/useDirectionName';
+import { useDirectionName } from '../../i18n/useDirectionName';
 import { useList } from '../../state/queries';
 
 const Admin = ({ navigation }) => {

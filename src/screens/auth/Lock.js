@@ -6,11 +6,11 @@ import Entrance from './components/Entrance';
 import FingerprintButton from './components/FingerprintButton';
 import Button from '../../components/Button';
 import StateMessage from '../../components/StateMessage';
+import { firstNameOf } from '../../i18n/names';
 import { appStateAtom } from '../../state/foreground';
 import { useLongAbsence } from '../../state/signIn/absence';
 import { useFingerprintSignIn } from '../../state/signIn/fingerprintSignIn';
 import { useUser } from '../../state/user';
-import { firstNameOf } from '../rider/names';
 
 const Lock = ({ navigation }) => {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
 import ChoiceField from '../../components/form/ChoiceField';
 import LeaveGuard from '../../components/form/LeaveGuard';
+import NameField from '../../components/form/NameField';
 import PasswordField from '../../components/form/PasswordField';
 import PhoneField from '../../components/form/PhoneField';
 import SelectField from '../../components/form/SelectField';
@@ -15,7 +16,6 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { languageAtom } from '../../state/language';
 import { useList } from '../../state/queries';
 import { registerAtom } from '../../state/signIn/password';
-import NameField from '../settings/components/NameField';
 
 const Register = ({ navigation }) => {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import Entrance from './components/Entrance';
 import RememberedAccount from './components/RememberedAccount';
 import SignInButtons from './components/SignInButtons';
 import WelcomeNotice from './components/WelcomeNotice';
-import { useSignInForm } from './components/useSignInForm';
+import { useSignInForm } from './useSignInForm';
 import Button from '../../components/Button';
 import PasswordField from '../../components/form/PasswordField';
 import PhoneField from '../../components/form/PhoneField';

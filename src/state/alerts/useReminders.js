@@ -8,9 +8,9 @@ import { SECOND } from '../../../domain/time';
 import { serverNow } from '../clock';
 import { useDevice } from '../device';
 import { isForegroundAtom } from '../foreground';
-import { lastKnownLine } from '../live';
 import { isActive } from '../subscriptionRules';
 import { useSubscriptions } from '../subscriptions';
+import { lastKnownLine } from '../tracking/liveLine';
 import { useUser } from '../user';
 
 // iOS cuts the time to whole seconds, and throws if that is no longer ahead.

@@ -2,11 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { atom, useAtom, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 
-import { ownTripIdAtom } from './ownSharing';
+import { ownTripIdAtom, stopSharingAtom } from './ownSharing';
 import { SECOND } from '../../../domain/time';
 import { useApi, useWrite } from '../api';
 import { useIsOffline } from '../connection';
-import { deviceAtom } from '../device';
 import { untoldEndsAtom, useListTrip } from '../trips';
 
 const RETRY_INTERVAL = 20 * SECOND;
@@ -14,7 +13,7 @@ const RETRY_INTERVAL = 20 * SECOND;
 const FINAL_REFUSALS = [403, 404, 409];
 
 const stopSharingOfAtom = atom(null, async (get, set, tripId) => {
-  if (tripId === get(ownTripIdAtom)) await get(deviceAtom).location.sharing.stop();
+  if (tripId === get(ownTripIdAtom)) await set(stopSharingAtom);
 });
 
 /** Needs no signal: `useTellEnds` takes it to the server. */

@@ -1,5 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 
+import { isForgotten } from '../../api/sharingRules';
+import { serverNow } from '../clock';
 import { deviceAtom } from '../device';
 
 // The task owns this state, since it outlives the screens. The inner atom follows it.
@@ -21,3 +23,14 @@ export const useOwnSharing = () => useAtomValue(ownSharingAtom);
 export const ownTripIdAtom = atom((get) => get(ownSharingAtom)?.tripId ?? null);
 
 export const useOwnTripId = () => useAtomValue(ownTripIdAtom);
+
+/** True during this phone's trip, also when it may not use its location. */
+export const isOnTrip = (get) => {
+  const sharing = get(ownSharingAtom);
+  return sharing !== null && !isForgotten(sharing, serverNow(get));
+};
+
+export const isOnTripAtom = atom(isOnTrip);
+
+/** The trip itself runs on, for a colleague to take over. */
+export const stopSharingAtom = atom(null, (get) => get(deviceAtom).location.sharing.stop());

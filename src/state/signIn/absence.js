@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 
-import { useAppStateChange } from './useAppStateChange';
 import { MINUTE, SECOND } from '../../../domain/time';
 import { useDevice } from '../device';
+import { useAppStateChange } from '../useAppStateChange';
 
 const LONG_ABSENCE = 5 * MINUTE;
 const CLOCK_CORRECTION = 5 * SECOND;

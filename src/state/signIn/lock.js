@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useLongAbsence } from './absence';
 import { fingerprintIdAtom } from './remembered';
-import { useAppStateChange } from './useAppStateChange';
-import { isOnTrip } from '../sharing';
+import { isOnTrip } from '../onTrip/ownSharing';
+import { useAppStateChange } from '../useAppStateChange';
 import { isLockedAtom } from '../user';
 
 // A supervisor at the bus door has a queue waiting, so a trip keeps the app open.

@@ -1,7 +1,7 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 
-import { useAppStateChange } from './useAppStateChange';
 import { deviceAtom } from '../device';
+import { useAppStateChange } from '../useAppStateChange';
 
 const ICONS = { fingerprint: 'fingerprint', face: 'face-recognition' };
 

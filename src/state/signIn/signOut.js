@@ -5,11 +5,11 @@ import { offerAtom } from './offer';
 import { fingerprintIdAtom, rememberAtom, rememberedAtom } from './remembered';
 import { removeStoredSession } from './storedSession';
 import { cacheKeyOf } from '../AccountCache';
-import { forgetAlertsAtom } from '../alerts';
+import { forgetAlertsAtom } from '../alerts/delivery';
 import { requestAtom } from '../connection';
 import { deviceAtom } from '../device';
+import { stopSharingAtom } from '../onTrip/ownSharing';
 import { isRefusedAtom, replaceTokensAtom, tokensAtom } from '../session';
-import { stopSharingAtom } from '../sharing';
 import { showErrorAtom } from '../toast';
 import { isLockedAtom, userAtom } from '../user';
 

@@ -3,7 +3,7 @@ import { outlookFor } from './outlook';
 import { SHARING_INTERVAL } from '../../../domain/position';
 import { useNow } from '../clock';
 import { useIsOffline } from '../connection';
-import { useLiveLine } from '../live';
+import { useLiveLine } from './liveLine';
 
 const CURRENT_FOR = 3 * SHARING_INTERVAL;
 const NOTHING_KNOWN = { trips: [], coming: [], lead: null, next: null };

@@ -1,4 +1,4 @@
-import { firstNameOf, initialsOf } from '../../../src/screens/rider/names';
+import { firstNameOf, initialsOf } from '../../../src/i18n/names';
 
 test.each([
   ['Mona Adel', 'Mona'],

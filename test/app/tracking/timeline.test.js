@@ -1,6 +1,6 @@
 import { A, B, bus, C, D, outlookAt, tripAt } from './support/trips';
 import { aLine, STOPS } from '../../../dev/fakeServer/records';
-import { describeTimeline } from '../../../src/screens/rider/TrackBus/components/describeTimeline';
+import { describeTimeline } from '../../../src/screens/rider/TrackBus/describeTimeline';
 
 const ride = { line: aLine(), stops: STOPS, stop: C, pickup: C, dropOff: D };
 

@@ -9,9 +9,9 @@ import FormScreen from '../../../components/form/FormScreen';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useDirectionName } from '../../../components/useDirectionName';
+import { useDirectionName } from '../../../i18n/useDirectionName';
 import { useGovernorates } from '../../../state/governorates';
-import { useSaveRecord } from '../components/useSaveRecord';
+import { useSaveRecord } from '../useSaveRecord';
 
 const NEW_LINE = {
   name: '',

@@ -9,7 +9,7 @@ import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
-import { useDirectionName } from '../../../components/useDirectionName';
+import { useDirectionName } from '../../../i18n/useDirectionName';
 import { useWrite } from '../../../state/api';
 import { useLine } from '../../../state/lines';
 import DeleteButton from '../components/DeleteButton';

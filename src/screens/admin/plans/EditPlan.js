@@ -8,7 +8,7 @@ import TextField from '../../../components/form/TextField';
 import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import DeleteButton from '../components/DeleteButton';
-import { useSaveRecord } from '../components/useSaveRecord';
+import { useSaveRecord } from '../useSaveRecord';
 
 const NEW_PLAN = { kind: 'monthly', price: '', currency: 'EGP', durationDays: '' };
 

@@ -10,7 +10,7 @@ import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useStops } from '../../../state/lines';
 import DeleteButton from '../components/DeleteButton';
-import { useSaveRecord } from '../components/useSaveRecord';
+import { useSaveRecord } from '../useSaveRecord';
 
 // The form takes latitude and longitude as one pasted text.
 const stopFormSchema = stopSchema

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 
-import { useTurnOnFingerprint } from './useTurnOnFingerprint';
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
 import ErrorNote from '../../../components/ErrorNote';
 import Note from '../../../components/Note';
 import { offerAtom, settleOfferAtom } from '../../../state/signIn/offer';
 import { useSensor } from '../../../state/signIn/sensor';
+import { useTurnOnFingerprint } from '../../../state/signIn/useTurnOnFingerprint';
 import { needsGovernorate, useUser } from '../../../state/user';
 
 const FingerprintOffer = () => {

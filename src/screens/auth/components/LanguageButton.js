@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
+import LanguageDialog from '../../../components/LanguageDialog';
 import { space } from '../../../styles/theme';
-import LanguageDialog from '../../settings/components/LanguageDialog';
 
 /** Named in the other language, for someone who can't read this one. */
 const LanguageButton = () => {

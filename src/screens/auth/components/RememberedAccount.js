@@ -6,10 +6,10 @@ import { Text } from 'react-native-paper';
 
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
+import { firstNameOf } from '../../../i18n/names';
 import { forgetAccountAtom } from '../../../state/signIn/signOut';
 import common from '../../../styles/common';
 import { colors, radius, space } from '../../../styles/theme';
-import { firstNameOf } from '../../rider/names';
 
 /** Whose account the fingerprint opens, and the way to take it off this phone. */
 const RememberedAccount = ({ user }) => {

@@ -6,9 +6,9 @@ import SubscriptionCards from './components/SubscriptionCards';
 import HomeActions from '../../../components/HomeActions';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import { firstNameOf } from '../../../i18n/names';
 import { useSubscriptions } from '../../../state/subscriptions';
 import { useUser } from '../../../state/user';
-import { firstNameOf } from '../names';
 
 const Home = () => {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import LineActions from './components/LineActions';
 import Plans from './components/Plans';
 import StopTimes from './components/StopTimes';
+import LineHeading from '../../../components/LineHeading';
 import Loaded from '../../../components/Loaded';
 import Note from '../../../components/Note';
 import Panel from '../../../components/Panel';
 import Screen from '../../../components/Screen';
 import { useLine, usePlans, useStops } from '../../../state/lines';
-import { useLiveLine } from '../../../state/live';
-import LineHeading from '../components/LineHeading';
+import { useLiveLine } from '../../../state/tracking/liveLine';
 
 const isOpenToRiders = (line, stops = [], plans = []) =>
   Boolean(line?.active) && stops.length >= 2 && plans.length > 0;

@@ -6,11 +6,11 @@ import { search } from '../../../../domain/search';
 import { SECOND } from '../../../../domain/time';
 import Loaded from '../../../components/Loaded';
 import LongList from '../../../components/LongList';
-import NoLinesToFollow from '../../../components/NoLinesToFollow';
 import Screen from '../../../components/Screen';
 import SearchBox from '../../../components/SearchBox';
 import StateMessage from '../../../components/StateMessage';
 import { useLinesToFollow } from '../../../state/tracking/useLinesToFollow';
+import NoLinesToFollow from '../components/NoLinesToFollow';
 
 // Lines start and stop running while the list is open.
 const KEEP_FRESH = { refetchInterval: 30 * SECOND };

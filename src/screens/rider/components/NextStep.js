@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 
-import { useNextStep } from './useNextStep';
 import { daysBetween } from '../../../../domain/time';
 import Button from '../../../components/Button';
 import { formatMoney } from '../../../i18n/format';
 import { isActive } from '../../../state/subscriptionRules';
 import { useToday } from '../../../state/subscriptions';
+import { useNextStep } from '../useNextStep';
 
 const BUTTONS = {
   pay: { icon: 'tray-arrow-up', labelKey: 'rider.uploadReceipt' },

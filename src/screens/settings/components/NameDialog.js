@@ -1,9 +1,9 @@
 import { useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import NameField from './NameField';
 import { accountChangeSchema } from '../../../../domain/schemas/account';
 import FormDialog from '../../../components/form/FormDialog';
+import NameField from '../../../components/form/NameField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { changeAccountAtom } from '../../../state/account';
 

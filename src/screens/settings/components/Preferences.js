@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import LanguageDialog from './LanguageDialog';
+import LanguageDialog from '../../../components/LanguageDialog';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
 import { useGovernorates } from '../../../state/governorates';

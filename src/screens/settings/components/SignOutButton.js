@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
-import { isOnTripAtom } from '../../../state/sharing';
+import { isOnTripAtom } from '../../../state/onTrip/ownSharing';
 import { fingerprintIdAtom } from '../../../state/signIn/remembered';
 import { useSensor } from '../../../state/signIn/sensor';
 import { signOutAtom } from '../../../state/signIn/signOut';

@@ -6,7 +6,7 @@ import FormDialog from '../../../components/form/FormDialog';
 import PasswordField from '../../../components/form/PasswordField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useSensor } from '../../../state/signIn/sensor';
-import { useTurnOnFingerprint } from '../../auth/components/useTurnOnFingerprint';
+import { useTurnOnFingerprint } from '../../../state/signIn/useTurnOnFingerprint';
 
 const schema = fingerprintSchema.pick({ password: true });
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Scanner from './components/Scanner';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
-import RefusedScans from '../../../components/RefusedScans';
 import Screen from '../../../components/Screen';
 import StateMessage from '../../../components/StateMessage';
 import LoadedRoster from '../components/LoadedRoster';
+import RefusedScans from '../components/RefusedScans';
 
 const Scan = ({ navigation, route }) => {
   const { t } = useTranslation();

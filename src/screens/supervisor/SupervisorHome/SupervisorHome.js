@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import NoTrips from './components/NoTrips';
+import ScanQueueNote from './components/ScanQueueNote';
 import TripList from './components/TripList';
 import { SECOND } from '../../../../domain/time';
 import HomeActions from '../../../components/HomeActions';
 import Loaded from '../../../components/Loaded';
-import ScanQueueNote from '../../../components/ScanQueueNote';
 import Screen from '../../../components/Screen';
 import { useTodayTrips } from '../../../state/trips';
 

@@ -4,14 +4,14 @@ import { Avatar, Text } from 'react-native-paper';
 
 import PassCode from './PassCode';
 import Perforation from './Perforation';
+import LineHeading from '../../../../components/LineHeading';
 import Tag from '../../../../components/Tag';
 import { formatDate } from '../../../../i18n/format';
+import { initialsOf } from '../../../../i18n/names';
 import { useUser } from '../../../../state/user';
 import common from '../../../../styles/common';
 import { fonts } from '../../../../styles/fonts';
 import { colors, radius, space } from '../../../../styles/theme';
-import LineHeading from '../../components/LineHeading';
-import { initialsOf } from '../../names';
 
 const MAX_WIDTH = 380;
 

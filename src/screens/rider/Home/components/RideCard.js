@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import NextBus from './NextBus';
 import Button from '../../../../components/Button';
-import NextBus from '../../../../components/NextBus';
+import LineHeading from '../../../../components/LineHeading';
 import Panel from '../../../../components/Panel';
 import common from '../../../../styles/common';
 import { colors, space } from '../../../../styles/theme';
 import Journey from '../../components/Journey';
-import LineHeading from '../../components/LineHeading';
 import NextStep from '../../components/NextStep';
 import SubscriptionStatus from '../../components/SubscriptionStatus';
 import TrackBusButton from '../../components/TrackBusButton';

@@ -1,8 +1,8 @@
 import { Divider } from 'react-native-paper';
 
+import LineHeading from '../../../../components/LineHeading';
 import Panel from '../../../../components/Panel';
 import Journey from '../../components/Journey';
-import LineHeading from '../../components/LineHeading';
 import NextStep from '../../components/NextStep';
 import SubscriptionStatus from '../../components/SubscriptionStatus';
 

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import FavouriteButton from '../../../../components/FavouriteButton';
 import LineBadge from '../../../../components/LineBadge';
 import Tag from '../../../../components/Tag';
-import { useDirectionName } from '../../../../components/useDirectionName';
+import { useDirectionName } from '../../../../i18n/useDirectionName';
 import { useFavouriteLines } from '../../../../state/favourites';
 import common from '../../../../styles/common';
 import { space } from '../../../../styles/theme';
+import FavouriteButton from '../../components/FavouriteButton';
 
 const LineChoice = ({ line, isOwn, onPress }) => {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { Text } from 'react-native-paper';
 
 import LineBadge from '../../../../components/LineBadge';
 import Row from '../../../../components/Row';
-import { useDirectionName } from '../../../../components/useDirectionName';
 import { formatMoney } from '../../../../i18n/format';
+import { useDirectionName } from '../../../../i18n/useDirectionName';
 
 const LineRow = ({ line }) => {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import StopFields from './StopFields';
 import { subscriptionSchema } from '../../../../../domain/schemas/subscriptions';
+import LineHeading from '../../../../components/LineHeading';
 import Panel from '../../../../components/Panel';
 import ChoiceField from '../../../../components/form/ChoiceField';
 import FormScreen from '../../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { describePlan } from '../../../../i18n/describePlan';
-import LineHeading from '../../components/LineHeading';
 import { useSubscribe } from '../useSubscribe';
 
 // Nearly every ride ends, or starts, at the campus or the workplace.

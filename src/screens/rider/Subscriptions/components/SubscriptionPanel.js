@@ -5,14 +5,14 @@ import { Divider, Text } from 'react-native-paper';
 import CancelSubscription from './CancelSubscription';
 import ReceiptRow from './ReceiptRow';
 import Button from '../../../../components/Button';
+import LineHeading from '../../../../components/LineHeading';
 import Panel from '../../../../components/Panel';
 import { isActive, isCancellable } from '../../../../state/subscriptionRules';
 import common from '../../../../styles/common';
 import Journey from '../../components/Journey';
-import LineHeading from '../../components/LineHeading';
 import NextStep from '../../components/NextStep';
 import SubscriptionStatus from '../../components/SubscriptionStatus';
-import { useNextStep } from '../../components/useNextStep';
+import { useNextStep } from '../../useNextStep';
 
 /** One that is not `isCurrent` has given way to another on its line, and takes no more receipts. */
 const SubscriptionPanel = ({ subscription, isCurrent }) => {

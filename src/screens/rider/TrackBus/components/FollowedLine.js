@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LinePill from './LinePill';
 import LiveLine from './LiveLine';
 import Shortcuts from './Shortcuts';
-import { useHeight } from './useHeight';
 import Loaded from '../../../../components/Loaded';
 import StateMessage from '../../../../components/StateMessage';
 import { useLine, useStops } from '../../../../state/lines';
 import { colors } from '../../../../styles/theme';
+import { useHeight } from '../useHeight';
 
 /** `choice` is the `lineId` to follow, with a `stopId` once the rider has picked one. */
 const FollowedLine = ({ choice }) => {

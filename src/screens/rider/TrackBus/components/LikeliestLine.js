@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Loaded from '../../../../components/Loaded';
-import NoLinesToFollow from '../../../../components/NoLinesToFollow';
 import Screen from '../../../../components/Screen';
 import { useLinesToFollow } from '../../../../state/tracking/useLinesToFollow';
+import NoLinesToFollow from '../../components/NoLinesToFollow';
 
 /** Picks a line for someone who opened Track bus without one. */
 const LikeliestLine = () => {

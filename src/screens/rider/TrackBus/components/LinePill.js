@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import FavouriteButton from '../../../../components/FavouriteButton';
 import LineBadge from '../../../../components/LineBadge';
 import TitlePill from '../../../../components/TitlePill';
-import { useDirectionName } from '../../../../components/useDirectionName';
+import { useDirectionName } from '../../../../i18n/useDirectionName';
 import { useFavouriteLines } from '../../../../state/favourites';
 import common from '../../../../styles/common';
 import { colors, floatingShadow, radius, space, TOUCH_SIZE } from '../../../../styles/theme';
+import FavouriteButton from '../../components/FavouriteButton';
 
 const LinePill = ({ line }) => {
   const { t } = useTranslation();

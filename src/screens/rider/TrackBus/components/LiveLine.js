@@ -6,10 +6,10 @@ import MapLayer from './MapLayer';
 import Sheet, { sheetStyles } from './Sheet';
 import StopSummary from './StopSummary';
 import Timeline from './Timeline';
-import { useHeight } from './useHeight';
-import { useRide } from './useRide';
-import { useShowsMap } from './useShowsMap';
 import { useOutlook } from '../../../../state/tracking/useOutlook';
+import { useHeight } from '../useHeight';
+import { useRide } from '../useRide';
+import { useShowsMap } from '../useShowsMap';
 
 const LiveLine = ({ line, stops, stopId, pillBottom, headerBottom }) => {
   const ride = useRide({ line, stops, stopId });

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import MapButton from './MapButton';
 import StaleLabels from './StaleLabels';
-import { useFollowing } from './useFollowing';
 import OfflineLabel from '../../../../components/OfflineLabel';
 import { useDevice } from '../../../../state/device';
 import { busesOf, frameFor } from '../../../../state/tracking/mapContents';
 import common from '../../../../styles/common';
 import { space } from '../../../../styles/theme';
+import { useFollowing } from '../useFollowing';
 
 /** The map and what floats on it. */
 const MapLayer = ({ ride, outlook, top, sheetHeight }) => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../../components/Button';
-import { usePullToRefresh } from '../../../../components/usePullToRefresh';
+import { usePullToRefresh } from '../../../../state/usePullToRefresh';
 import { space } from '../../../../styles/theme';
 
 const RetryLive = () => {

@@ -3,10 +3,10 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHeight } from './useHeight';
-import { useSheetDrag } from './useSheetDrag';
 import common from '../../../../styles/common';
 import { colors, floatingShadow, radius } from '../../../../styles/theme';
+import { useHeight } from '../useHeight';
+import { useSheetDrag } from '../useSheetDrag';
 
 /** Shows its `head` at the foot of the screen, and opens up to `top` to show its children too. */
 const Sheet = ({ top, isOpen, onOpenChange, head, headHeight, onHeadLayout, children }) => {

@@ -5,12 +5,12 @@ import { Text } from 'react-native-paper';
 import ComingBuses from './ComingBuses';
 import RetryLive from './RetryLive';
 import TapArea from './TapArea';
-import BusOutlook from '../../../../components/BusOutlook';
-import FavouriteButton from '../../../../components/FavouriteButton';
 import IconButton from '../../../../components/IconButton';
 import { useFavouriteStops } from '../../../../state/favourites';
 import common from '../../../../styles/common';
 import { colors, radius, space } from '../../../../styles/theme';
+import BusOutlook from '../../components/BusOutlook';
+import FavouriteButton from '../../components/FavouriteButton';
 
 /** The sheet's amber head, over the stop's coming buses. With `onToggle` it opens the sheet. */
 const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BusBetweenStops from './BusBetweenStops';
 import TimelineRow, { ROW_HEIGHT } from './TimelineRow';
-import { describeTimeline } from './describeTimeline';
 import { colors, space } from '../../../../styles/theme';
+import { describeTimeline } from '../describeTimeline';
 
 const Timeline = ({ ride, outlook, isOpen }) => {
   const insets = useSafeAreaInsets();

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import LineHeading from '../../../../components/LineHeading';
 import Panel from '../../../../components/Panel';
 import { formatMoney } from '../../../../i18n/format';
 import { useUser } from '../../../../state/user';
 import common from '../../../../styles/common';
 import { colors, space } from '../../../../styles/theme';
-import LineHeading from '../../components/LineHeading';
 
 const AmountDue = ({ subscription: { line, amountDue, currency, durationDays } }) => {
   const { t } = useTranslation();

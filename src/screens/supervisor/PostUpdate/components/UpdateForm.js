@@ -9,7 +9,7 @@ import LeaveGuard from '../../../../components/form/LeaveGuard';
 import SelectField from '../../../../components/form/SelectField';
 import Submit from '../../../../components/form/Submit';
 import TextField from '../../../../components/form/TextField';
-import { useDirectionName } from '../../../../components/useDirectionName';
+import { useDirectionName } from '../../../../i18n/useDirectionName';
 import { useUpdateForm } from '../useUpdateForm';
 
 /** `about` is the `{ lineId, tripId }` that it opens with, if any. */

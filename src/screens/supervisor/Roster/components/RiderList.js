@@ -5,10 +5,10 @@ import BoardByHand from './BoardByHand';
 import RiderRow from './RiderRow';
 import StopHeading from './StopHeading';
 import LongList from '../../../../components/LongList';
-import RefusedScans from '../../../../components/RefusedScans';
 import StateMessage from '../../../../components/StateMessage';
 import { useBoardingTime } from '../../../../state/scanning/rosters';
 import BoardedCount from '../../components/BoardedCount';
+import RefusedScans from '../../components/RefusedScans';
 import { rosterRows } from '../rosterRows';
 
 const RiderList = ({ trip, roster, query }) => {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTripLinks } from './useTripLinks';
 import IconButton from '../../../../components/IconButton';
 import LineBadge from '../../../../components/LineBadge';
 import Panel from '../../../../components/Panel';
 import Row from '../../../../components/Row';
 import { colors } from '../../../../styles/theme';
 import { useOtherDay } from '../../useOtherDay';
+import { useTripLinks } from '../useTripLinks';
 
 const FinishedTrip = ({ trip }) => {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import OverdueTag from './OverdueTag';
 import SharingNote from './SharingNote';
 import StartButton from './StartButton';
 import TripHeading from './TripHeading';
-import { useTripLinks } from './useTripLinks';
 import Button from '../../../../components/Button';
 import Panel from '../../../../components/Panel';
 import common from '../../../../styles/common';
 import { colors, space, TOUCH_SIZE } from '../../../../styles/theme';
+import { useTripLinks } from '../useTripLinks';
 
 /** The running trip, or else the next one to start. */
 const LeadTrip = ({ trip }) => {

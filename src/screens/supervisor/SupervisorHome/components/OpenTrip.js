@@ -5,12 +5,12 @@ import OverdueTag from './OverdueTag';
 import SharingNote from './SharingNote';
 import StartButton from './StartButton';
 import TripHeading from './TripHeading';
-import { useTripLinks } from './useTripLinks';
 import Button from '../../../../components/Button';
 import IconButton from '../../../../components/IconButton';
 import Panel from '../../../../components/Panel';
 import common from '../../../../styles/common';
 import { colors, space } from '../../../../styles/theme';
+import { useTripLinks } from '../useTripLinks';
 
 /** A running or coming trip in the list. */
 const OpenTrip = ({ trip }) => {

@@ -3,8 +3,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
+import ReviewReceiptsRow from './ReviewReceiptsRow';
 import Panel from '../../../../components/Panel';
-import ReviewReceiptsRow from '../../../../components/ReviewReceiptsRow';
 import Row from '../../../../components/Row';
 import { useUser } from '../../../../state/user';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import LineHeading from '../../../../components/LineHeading';
 import common from '../../../../styles/common';
 import { colors } from '../../../../styles/theme';
-import LineHeading from '../../../rider/components/LineHeading';
 import { useOtherDay } from '../../useOtherDay';
 
 const LARGEST_TIME_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import TextField from '../../../components/form/TextField';
+import TextField from './TextField';
 
 const NameField = (props) => {
   const { t } = useTranslation();

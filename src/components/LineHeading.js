@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import LineBadge from '../../../components/LineBadge';
-import { useDirectionName } from '../../../components/useDirectionName';
-import common from '../../../styles/common';
-import { colors, radius } from '../../../styles/theme';
+import LineBadge from './LineBadge';
+import { useDirectionName } from '../i18n/useDirectionName';
+import common from '../styles/common';
+import { colors, radius } from '../styles/theme';
 
 /** A line's badge and name, over its direction and an optional `detail`. */
 const LineHeading = ({ line, detail, isOnTeal = false }) => {

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
-import { useWrite } from '../../../state/api';
-import { useDevice } from '../../../state/device';
+import { useWrite } from '../../state/api';
+import { useDevice } from '../../state/device';
 
 /** Saves a form's values to `record` under `editAt`, or without one adds them at `addAt`. */
 export const useSaveRecord = ({ record, addAt, editAt }) => {

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import Note from './Note';
-import RefusedScans from './RefusedScans';
-import { scanLogAtom } from '../state/scanning/scanQueue';
+import Note from '../../../../components/Note';
+import { scanLogAtom } from '../../../../state/scanning/scanQueue';
+import RefusedScans from '../../components/RefusedScans';
 
 const ScanQueueNote = () => {
   const { t } = useTranslation();

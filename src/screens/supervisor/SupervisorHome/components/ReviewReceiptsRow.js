@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Row from './Row';
-import { useReceiptsToReview } from '../state/receiptsToReview';
+import Row from '../../../../components/Row';
+import { useReceiptsToReview } from '../../../../state/receiptsToReview';
 
 const ReviewReceiptsRow = () => {
   const { t } = useTranslation();

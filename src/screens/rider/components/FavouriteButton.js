@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import IconButton from './IconButton';
-import { colors } from '../styles/theme';
+import IconButton from '../../../components/IconButton';
+import { colors } from '../../../styles/theme';
 
 const FavouriteButton = ({ name, isFavourite, color = colors.teal, onPress }) => {
   const { t } = useTranslation();

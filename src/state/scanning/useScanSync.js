@@ -1,11 +1,11 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
-import { isOfflineAtom } from './connection';
-import { useRosterUpkeep } from './scanning/rosters';
-import { scanLogAtom, sendWaitingAtom } from './scanning/scanQueue';
-import { userAtom } from './user';
-import { SECOND } from '../../domain/time';
+import { isOfflineAtom } from '../connection';
+import { useRosterUpkeep } from './rosters';
+import { scanLogAtom, sendWaitingAtom } from './scanQueue';
+import { SECOND } from '../../../domain/time';
+import { userAtom } from '../user';
 
 const RETRY_INTERVAL = 20 * SECOND;
 

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 
-import { probeServerAtom, useIsOffline } from '../state/connection';
+import { probeServerAtom, useIsOffline } from './connection';
 
 /** The props of a RefreshControl that reads everything on show again. */
 export const usePullToRefresh = () => {

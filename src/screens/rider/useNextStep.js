@@ -1,6 +1,6 @@
-import { useDraft } from '../../../state/drafts/drafts';
-import { nextStepOf } from '../../../state/subscriptionRules';
-import { useToday } from '../../../state/subscriptions';
+import { useDraft } from '../../state/drafts/drafts';
+import { nextStepOf } from '../../state/subscriptionRules';
+import { useToday } from '../../state/subscriptions';
 
 export const useNextStep = (subscription) => {
   const today = useToday();

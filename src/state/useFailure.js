@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useShowError } from '../state/toast';
+import { useShowError } from './toast';
 
 /** Holds why a try failed. If its form or dialog was closed meanwhile, a toast says it instead. */
 export const useFailure = () => {

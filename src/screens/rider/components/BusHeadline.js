@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 
-import Tag from './Tag';
-import common from '../styles/common';
-import { space, tones } from '../styles/theme';
+import Tag from '../../../components/Tag';
+import common from '../../../styles/common';
+import { space, tones } from '../../../styles/theme';
 
 const SIGNS = {
   loading: { icon: 'bus-clock', ...tones.warning },

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDevice } from '../../../../state/device';
+import { useDevice } from '../../../state/device';
 
 /** A map tells a screen reader nothing, so the timeline takes its place then too. */
 export const useShowsMap = () => {

@@ -2,9 +2,9 @@ import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { turnOnFingerprintAtom } from '../../../state/signIn/fingerprintSetting';
-import { useSensor } from '../../../state/signIn/sensor';
-import { useToast } from '../../../state/toast';
+import { turnOnFingerprintAtom } from './fingerprintSetting';
+import { useSensor } from './sensor';
+import { useToast } from '../toast';
 
 /** `turnOn(password)` says whether it worked. If the sensor was why not, `whyNot` has the words. */
 export const useTurnOnFingerprint = () => {

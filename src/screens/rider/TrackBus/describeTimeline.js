@@ -1,7 +1,7 @@
-import i18n from '../../../../i18n';
-import { describeMoment } from '../../../../i18n/describeOutlook';
-import { timelineOf, timelineTripOf } from '../../../../state/tracking/timeline';
-import { colors } from '../../../../styles/theme';
+import i18n from '../../../i18n';
+import { describeMoment } from '../../../i18n/describeOutlook';
+import { timelineOf, timelineTripOf } from '../../../state/tracking/timeline';
+import { colors } from '../../../styles/theme';
 
 const markOfBus = ({ isStale }) => (isStale ? 'staleBus' : 'bus');
 

@@ -2,15 +2,15 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import { useApi } from './api';
-import { serverNow, useNow } from './clock';
-import { probeServerAtom } from './connection';
-import { socketAtom, useSocketEvent } from './socket';
-import { hasTrip, withAnswer, withPush } from './tracking/mergeLive';
-import { useUser } from './user';
-import { SHARING_INTERVAL } from '../../domain/position';
-import { dateAt, DAY, MINUTE, SECOND } from '../../domain/time';
-import { createLineWatcher } from '../api/createLineWatcher';
+import { SHARING_INTERVAL } from '../../../domain/position';
+import { dateAt, DAY, MINUTE, SECOND } from '../../../domain/time';
+import { createLineWatcher } from '../../api/createLineWatcher';
+import { useApi } from '../api';
+import { serverNow, useNow } from '../clock';
+import { probeServerAtom } from '../connection';
+import { socketAtom, useSocketEvent } from '../socket';
+import { hasTrip, withAnswer, withPush } from './mergeLive';
+import { useUser } from '../user';
 
 const QUIET_LINE_INTERVAL = 5 * MINUTE;
 const LONGEST_PUSH_DELAY = 10 * SECOND;

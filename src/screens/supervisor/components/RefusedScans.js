@@ -1,11 +1,11 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import Button from './Button';
-import Note from './Note';
-import { describeScan } from '../i18n/describeScan';
-import { dismissRefusedAtom, scanLogAtom } from '../state/scanning/scanQueue';
-import { useUser } from '../state/user';
+import Button from '../../../components/Button';
+import Note from '../../../components/Note';
+import { describeScan } from '../../../i18n/describeScan';
+import { dismissRefusedAtom, scanLogAtom } from '../../../state/scanning/scanQueue';
+import { useUser } from '../../../state/user';
 
 /** The riders whom this phone let on and the server then refused. */
 const RefusedScans = () => {

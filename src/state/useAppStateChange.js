@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useDevice } from '../device';
+import { useDevice } from './device';
 
 /** Hears each change as it comes, and so before anything is drawn in the new state. */
 export const useAppStateChange = (listener) => {

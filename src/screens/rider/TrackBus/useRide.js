@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useFavouriteStops } from '../../../../state/favourites';
-import { useSubscriptions } from '../../../../state/subscriptions';
-import { ownSubscriptions, stopToShow } from '../../../../state/tracking/choices';
+import { useFavouriteStops } from '../../../state/favourites';
+import { useSubscriptions } from '../../../state/subscriptions';
+import { ownSubscriptions, stopToShow } from '../../../state/tracking/choices';
 
 /** A line as one rider follows it: the `stop` on show, and their `pickup` and `dropOff` if any. */
 export const useRide = ({ line, stops, stopId }) => {

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import BusHeadline from './BusHeadline';
-import { describeOutlook } from '../i18n/describeOutlook';
-import common from '../styles/common';
-import { colors, space } from '../styles/theme';
+import { describeOutlook } from '../../../i18n/describeOutlook';
+import common from '../../../styles/common';
+import { colors, space } from '../../../styles/theme';
 
 const SOURCE_ICONS = { live: 'access-point', saved: 'history', offline: 'cloud-off-outline' };
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import BusOutlook from './BusOutlook';
-import { useOutlook } from '../state/tracking/useOutlook';
-import { colors, radius, space } from '../styles/theme';
+import { useOutlook } from '../../../../state/tracking/useOutlook';
+import { colors, radius, space } from '../../../../styles/theme';
+import BusOutlook from '../../components/BusOutlook';
 
 /** The live minutes to a rider's own stop, as Track bus says them. */
 const NextBus = ({ lineId, stopId }) => {

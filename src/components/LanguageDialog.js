@@ -2,10 +2,10 @@ import { useSetAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 
-import ActionButton from '../../../components/ActionButton';
-import Dialog from '../../../components/Dialog';
-import Note from '../../../components/Note';
-import { changeLanguageAtom } from '../../../state/language';
+import ActionButton from './ActionButton';
+import Dialog from './Dialog';
+import Note from './Note';
+import { changeLanguageAtom } from '../state/language';
 
 // Without this, a sentence in the other script has its full stop at the wrong end.
 const inOwnDirection = (sentence) => `\u2068${sentence}\u2069`;

@@ -1,27 +1,13 @@
 import { atom, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
-import { serverNow } from './clock';
-import { isOfflineAtom } from './connection';
-import { deviceAtom } from './device';
-import { useTellEnds } from './onTrip/ending';
-import { useLocationUpdates } from './onTrip/locationUpdates';
-import { ownSharingAtom, useOwnTripId } from './onTrip/ownSharing';
-import { showErrorAtom } from './toast';
-import { useRereadTripsAfterSharing, useTodayTrips } from './trips';
-import { MINUTE } from '../../domain/time';
-import { isForgotten } from '../api/sharingRules';
-
-/** True during this phone's trip, also when it may not use its location. */
-export const isOnTrip = (get) => {
-  const sharing = get(ownSharingAtom);
-  return sharing !== null && !isForgotten(sharing, serverNow(get));
-};
-
-export const isOnTripAtom = atom(isOnTrip);
-
-/** The trip itself runs on, for a colleague to take over. */
-export const stopSharingAtom = atom(null, (get) => get(deviceAtom).location.sharing.stop());
+import { isOfflineAtom } from '../connection';
+import { useTellEnds } from './ending';
+import { useLocationUpdates } from './locationUpdates';
+import { isOnTrip, stopSharingAtom, useOwnTripId } from './ownSharing';
+import { MINUTE } from '../../../domain/time';
+import { showErrorAtom } from '../toast';
+import { useRereadTripsAfterSharing, useTodayTrips } from '../trips';
 
 // With a signal the server decides, since it knows of any new time.
 const leaveForgottenTripAtom = atom(null, (get, set) => {

@@ -2,17 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { atom, useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 
-import { useRefreshOnAlert } from './alerts/inbox';
-import { useOpenTappedAlerts } from './alerts/opening';
-import { usePermissionWatch } from './alerts/permission';
-import { useReminders } from './alerts/useReminders';
-import { useApi } from './api';
-import { serverNow } from './clock';
-import { deviceAtom, useDevice } from './device';
-import { signInCountAtom } from './session';
-import { socketAtom } from './socket';
-import { userIdAtom } from './user';
-import i18n from '../i18n';
+import { useRefreshOnAlert } from './inbox';
+import { useOpenTappedAlerts } from './opening';
+import { usePermissionWatch } from './permission';
+import { useReminders } from './useReminders';
+import i18n from '../../i18n';
+import { useApi } from '../api';
+import { serverNow } from '../clock';
+import { deviceAtom, useDevice } from '../device';
+import { signInCountAtom } from '../session';
+import { socketAtom } from '../socket';
+import { userIdAtom } from '../user';
 
 export const forgetAlertsAtom = atom(null, async (get) => {
   const { announcer, pushGateway } = get(deviceAtom).notifications;

@@ -13,7 +13,7 @@ import { hasSessionAtom, signInCountAtom } from './state/session';
 import { useSensorWatch } from './state/signIn/sensor';
 import { isLockedAtom, userIdAtom } from './state/user';
 
-const Main = () => {
+const SessionGate = () => {
   const userId = useAtomValue(userIdAtom);
   const hasSession = useAtomValue(hasSessionAtom);
   const signInCount = useAtomValue(signInCountAtom);
@@ -44,4 +44,4 @@ const Main = () => {
   );
 };
 
-export default Main;
+export default SessionGate;

@@ -1,11 +1,11 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
-import { signInSchema } from '../../../../domain/schemas/auth';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { signInAtom } from '../../../state/signIn/password';
-import { rememberedAtom } from '../../../state/signIn/remembered';
-import { noticeAtom } from '../../../state/signIn/signOut';
+import { signInSchema } from '../../../domain/schemas/auth';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { signInAtom } from '../../state/signIn/password';
+import { rememberedAtom } from '../../state/signIn/remembered';
+import { noticeAtom } from '../../state/signIn/signOut';
 
 const asDialledInEgypt = (phone = '') => phone.replace(/^\+20/, '0');
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import StateMessage from './StateMessage';
+import StateMessage from '../../../components/StateMessage';
 
 const NoLinesToFollow = () => {
   const { t } = useTranslation();
