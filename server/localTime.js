@@ -1,14 +1,20 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 
-import { dateAt } from '../domain/time.js';
+import { dateAt, DAY, MINUTE, timeAt } from '../domain/time.js';
 
 export const utcOffsetIn = (timeZone, instant) => tzOffset(timeZone, instant);
 
 export const dateIn = (timeZone, instant) => dateAt(instant, utcOffsetIn(timeZone, instant));
 
-/** The instant at which clocks in the zone show that `YYYY-MM-DD` and `HH:mm`. */
+/**
+ * The instant at which clocks in the zone first show that `YYYY-MM-DD` and `HH:mm`, or would have
+ * if summer time had not skipped it. `TZDate` settles a repeated hour by the machine's own zone.
+ */
 export const instantIn = (timeZone, date, time) => {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime());
+  const asUtc = Date.parse(`${date}T${time}Z`);
+  const byOffsetAt = (moment) => new Date(asUtc - utcOffsetIn(timeZone, new Date(moment)) * MINUTE);
+  const showsTime = (instant) => timeAt(instant, utcOffsetIn(timeZone, instant)) === time;
+
+  const candidates = [byOffsetAt(asUtc - DAY), byOffsetAt(asUtc + DAY)];
+  return candidates.find(showsTime) ?? candidates[0];
 };

@@ -4,6 +4,8 @@ import { addDaysTo } from '../../domain/time.js';
 import { inTransaction, queryAll } from '../database/query.js';
 import { dateIn, instantIn } from '../localTime.js';
 
+const MORNING = `${String(EXPIRY_REMINDER_HOUR).padStart(2, '0')}:00`;
+
 const LINES_IN_ZONE = `
   SELECT lines.id FROM lines JOIN organizations ON organizations.id = org_id WHERE time_zone = $1`;
 
@@ -54,7 +56,7 @@ const expireAndRemind = async (services) => {
   const zones = await queryAll(services.pool, 'SELECT DISTINCT time_zone FROM organizations');
   const now = services.clock.now();
   for (const { timeZone } of zones) {
-    const morning = instantIn(timeZone, dateIn(timeZone, now), `${EXPIRY_REMINDER_HOUR}:00`);
+    const morning = instantIn(timeZone, dateIn(timeZone, now), MORNING);
     if (now >= morning) await expireAndRemindIn(timeZone, services);
   }
 };

@@ -55,6 +55,17 @@ test('keeps the time of day when summer time begins', async () => {
   ]);
 });
 
+test.each([
+  ['the hour that summer time skips', '2027-04-30', '00:30', '2027-04-30T01:30+03:00'],
+  ['the first morning of summer time', '2027-04-30', '07:00', '2027-04-30T07:00+03:00'],
+  ['the hour that comes twice', '2027-10-28', '23:30', '2027-10-28T23:30+03:00'],
+  ['the midnight after that hour', '2027-10-29', '00:00', '2027-10-29T00:00+02:00'],
+])('times a trip set for %s', async (_, date, departAt, departsAt) => {
+  const trip = await newTrip({ date, departAt });
+
+  expect(new Date(trip.departsAt)).toEqual(new Date(departsAt));
+});
+
 test("refuses a day that is over in the organization's time zone", async () => {
   const line = await newLine();
   clock.set(at('00:30', '2027-02-08'));
