@@ -32,7 +32,9 @@ export const readPhone = (text) => {
   return phone?.isValid() ? phone.number : null;
 };
 
-const POUND_SIGNS = /EGP|L\.?E\.?|E£|£|جنيهًا|جنيها|جنيه|ج\.? ?م\.?|ج/gi;
+const POUND_SIGNS = /EGP|L\.?E\.?|E£|£|جني[هة](?:ًا|اً|ا)?(?: مصر[يى])?|ج\.? ?م\.?|ج/gi;
+// Any other space parts two numbers, as in "150 50", which is not 15,050.
+const SPACES_IN_ONE_NUMBER = / (?=\d{3}\b)| ?([.,]) ?/g;
 const AMOUNT_FORMS = [
   /^(\d+)(?:[.,](\d{0,2}))?$/, // 1500, 1500.50, 1500,50
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{1,2}))?$/, // 1,500 and 1,500.50
@@ -42,10 +44,11 @@ const AMOUNT_FORMS = [
 /** An amount of money, or null. "1.500" could mean two amounts, so it is null too. */
 export const readAmount = (text) => {
   const typed = toLatinDigits(tidyLine(text))
-    .replace(POUND_SIGNS, '')
-    .replace(/ /g, '')
+    .replace(POUND_SIGNS, ' ')
+    .trim()
     .replace(/[٬،]/g, ',')
-    .replace(/٫/g, '.');
+    .replace(/٫/g, '.')
+    .replace(SPACES_IN_ONE_NUMBER, '$1');
   const form = AMOUNT_FORMS.find((pattern) => pattern.test(typed));
   if (!form) return null;
   const [, whole, fraction = ''] = typed.match(form);

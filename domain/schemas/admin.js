@@ -19,16 +19,13 @@ export const lineSchema = z.object({
   governorateId: field.id,
   name: field.name,
   direction: field.choice(DIRECTIONS),
-  number: field.wholeNumber(1, MAX_LINE_NUMBER).optional(),
-  color: z
-    .string('required')
-    .regex(/^#[0-9a-f]{6}$/i, 'required')
-    .optional(),
+  number: field.wholeNumber(1, MAX_LINE_NUMBER).nullish(),
+  color: field.color.nullish(),
 });
 
 export const lineChangeSchema = lineSchema
   .omit({ id: true })
-  .extend({ active: z.boolean('required') })
+  .extend({ active: field.flag })
   .partial();
 
 export const stopSchema = z.object({
@@ -42,28 +39,21 @@ export const stopSchema = z.object({
 export const stopChangeSchema = stopSchema.omit({ id: true }).partial();
 
 export const stopOrderSchema = z.object({
-  stopIds: z.array(field.id, 'required').max(MAX_STOPS_PER_LINE, 'too_many'),
+  stopIds: field.listOf(field.id, MAX_STOPS_PER_LINE),
 });
 
 export const planSchema = z.object({
   id: field.id.optional(),
   kind: field.choice(PLAN_KINDS),
   price: field.amount,
-  currency: z
-    .string('required')
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'currency_invalid'),
+  currency: field.currency,
   durationDays: field.wholeNumber(1, MAX_PLAN_DAYS),
 });
 
 export const planChangeSchema = planSchema.omit({ id: true }).partial();
 
 const repeatSchema = z.object({
-  weekdays: z
-    .array(field.choice([0, 1, 2, 3, 4, 5, 6]), 'required')
-    .min(1, 'required')
-    .max(7, 'too_many'),
+  weekdays: field.listOf(field.choice([0, 1, 2, 3, 4, 5, 6]), 7).min(1, 'required'),
   until: field.date,
 });
 

@@ -10,11 +10,11 @@ export const scanSchema = z
     passToken: field.token.nullish(),
     subscriptionId: field.id.nullish(),
     scannedAt: field.instant,
-    offline: z.boolean('required'),
+    offline: field.flag,
   })
   .refine((scan) => scan.passToken || scan.subscriptionId, 'required');
 
 // Only ids are checked here: a malformed scan gets its own result and holds up no other.
 export const scanBatchSchema = z.object({
-  scans: z.array(z.looseObject({ id: field.id }), 'required').max(MAX_SCANS_PER_BATCH, 'too_many'),
+  scans: field.listOf(z.looseObject({ id: field.id }), MAX_SCANS_PER_BATCH),
 });

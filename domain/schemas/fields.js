@@ -19,7 +19,11 @@ import {
 
 // Every message here is a key that the app translates under `fieldErrors`.
 
-const typed = z.string('required');
+const missingOrInvalid = {
+  error: ({ input }) => ((input ?? '') === '' ? 'required' : 'invalid'),
+};
+
+const typed = z.string(missingOrInvalid);
 const filled = (maxLength) => typed.min(1, 'required').max(maxLength, 'too_long');
 
 export const textLine = (maxLength) => typed.transform(tidyLine).pipe(filled(maxLength));
@@ -27,14 +31,18 @@ export const textLine = (maxLength) => typed.transform(tidyLine).pipe(filled(max
 /** Typed text, or a JSON number, that `read` turns into a value or into null. */
 export const readWith = (read, problem) =>
   z
-    .union([z.string(), z.number().transform(String)], 'required')
+    .union([z.string(), z.number().transform(String)], missingOrInvalid)
     .pipe(textLine(MAX_MESSAGE_LENGTH))
     .transform(read)
     .refine((value) => value !== null, { error: problem, abort: true });
 
-export const id = z.uuid('required').toLowerCase();
+export const id = z.uuid(missingOrInvalid).toLowerCase();
 export const token = filled(MAX_TOKEN_LENGTH);
-export const choice = (values) => z.literal(values, 'required');
+export const choice = (values) => z.literal(values, missingOrInvalid);
+export const flag = z.boolean(missingOrInvalid);
+export const number = z.number(missingOrInvalid);
+export const listOf = (item, maxLength) =>
+  z.array(item, missingOrInvalid).max(maxLength, 'too_many');
 
 export const name = textLine(MAX_NAME_LENGTH);
 export const message = typed.transform(tidyParagraphs).pipe(filled(MAX_MESSAGE_LENGTH));
@@ -55,6 +63,10 @@ export const digitCode = (length) =>
 export const amount = readWith(readAmount, 'amount_invalid').pipe(
   z.number().positive('amount_invalid').max(MAX_AMOUNT, 'too_large')
 );
+export const currency = typed
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'currency_invalid');
 export const wholeNumber = (min, max) =>
   readWith(readWholeNumber, 'whole_number').pipe(
     z.number('too_large').min(min, 'too_small').max(max, 'too_large')
@@ -68,7 +80,8 @@ const degrees = (limit) =>
 export const latitude = degrees(90);
 export const longitude = degrees(180);
 
-export const date = z.iso.date('required').startsWith('20', 'date_invalid');
-export const timeOfDay = z.iso.time({ precision: -1, error: 'required' });
-export const instant = z.iso.datetime({ offset: true, error: 'required' });
+export const date = z.iso.date(missingOrInvalid).startsWith('20', 'date_invalid');
+export const timeOfDay = z.iso.time({ precision: -1, ...missingOrInvalid });
+export const instant = z.iso.datetime({ offset: true, ...missingOrInvalid });
 export const locale = choice(['ar', 'en']);
+export const color = typed.regex(/^#[0-9a-f]{6}$/i, missingOrInvalid);

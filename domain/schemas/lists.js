@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import * as field from './fields.js';
 
-const serialCursor = z.string('required').regex(/^\d{1,15}$/, 'whole_number');
+const serialCursor = z.string('invalid').regex(/^\d{1,15}$/, 'invalid');
 
 export const lineFilterSchema = z.object({ governorateId: field.id.optional() });
 

@@ -22,5 +22,5 @@ export const rejectionSchema = z.object({ status: z.literal('rejected'), reason:
 export const reviewSchema = z.discriminatedUnion(
   'status',
   [z.object({ status: z.literal('approved') }), rejectionSchema],
-  'required'
+  'invalid'
 );

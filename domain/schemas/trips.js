@@ -6,10 +6,10 @@ import * as field from './fields.js';
 export const positionSchema = z.object({
   lat: field.latitude,
   lng: field.longitude,
-  ageMs: z.number('required').min(0, 'too_small').max(DAY, 'too_large'),
-  accuracy: z.number('required').nullish(),
-  heading: z.number('required').max(360, 'too_large').nullish(),
-  speed: z.number('required').nullish(),
+  ageMs: field.number.min(0, 'too_small').max(DAY, 'too_large'),
+  accuracy: field.number.nullish(),
+  heading: field.number.max(360, 'too_large').nullish(),
+  speed: field.number.nullish(),
 });
 
 export const cancellationSchema = z.object({ reason: field.message });
@@ -29,11 +29,11 @@ export const noticeSchema = z
 
 export const timetablePageSchema = z.object({
   after: z.iso
-    .datetime({ local: true, precision: -1, error: 'required' })
+    .datetime({ local: true, precision: -1, error: 'invalid' })
     .startsWith('20', 'date_invalid')
     .optional(),
 });
 
-export const tripDeletionSchema = z.object({ andLater: z.stringbool('required').optional() });
+export const tripDeletionSchema = z.object({ andLater: z.stringbool('invalid').optional() });
 
 export const watchSchema = z.object({ lineId: field.id });

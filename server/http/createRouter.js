@@ -5,7 +5,8 @@ import { checkInput } from './checkInput.js';
 import { MAX_JSON_BYTES } from '../../domain/limits.js';
 import { id } from '../../domain/schemas/fields.js';
 
-const readJson = express.json({ limit: MAX_JSON_BYTES });
+// Whatever its Content-Type: left unread, a body would pass for a change of nothing.
+const readJson = express.json({ limit: MAX_JSON_BYTES, type: () => true });
 
 const checkIds = (params) => {
   const ids = {};

@@ -32,7 +32,9 @@ test.each([
   '١٬٥٠٠٫٥٠',
   '1500,5',
   '1.500,50',
+  '1500. 50',
   'EGP 1 500.50',
+  '1500.5 جنية مصرى',
   '١٥٠٠٫٥ ج.م',
 ])('reads the amount %j', (typed) => {
   expect(field.amount.parse(typed)).toBe(1500.5);
@@ -43,6 +45,10 @@ test('reads a comma before three digits as thousands', () => {
 });
 
 test.each(['1.500', '15,00,0', '-5', '0', '1e3', 'a lot'])('refuses the amount %j', (typed) => {
+  expect(problemWith(field.amount, typed)).toBe('amount_invalid');
+});
+
+test.each(['150 50', '150 جنيه 50'])('does not join the two numbers of %j', (typed) => {
   expect(problemWith(field.amount, typed)).toBe('amount_invalid');
 });
 

@@ -28,6 +28,24 @@ test('names each bad field and its problem', async () => {
   });
 });
 
+test('tells a wrong value from a missing one', async () => {
+  const { body } = await visitor.attempt('POST /auth/register', { riderType: 'Student' });
+
+  expect(body.fields).toMatchObject({ riderType: 'invalid', orgId: 'required' });
+});
+
+test('reads a JSON body that is not labelled as one', async () => {
+  const { session } = await newRider();
+
+  const response = await fetch(`${server.url}/account`, {
+    method: 'PATCH',
+    headers: { Authorization: `Bearer ${session.accessToken}` },
+    body: JSON.stringify({ name: 'Salma' }),
+  });
+
+  expect(await response.json()).toMatchObject({ name: 'Salma' });
+});
+
 test('refuses a body that is not JSON', async () => {
   const response = await fetch(`${server.url}/auth/login`, {
     method: 'POST',
