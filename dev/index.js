@@ -3,16 +3,18 @@ import { runCommand } from './runCommand.js';
 import { startApi } from './startApi.js';
 import { startExpo } from './startExpo.js';
 
+const isOnLan = PHONE_HOST !== '127.0.0.1';
+
 const startMetro = () =>
   startExpo({
     folder: new URL('..', import.meta.url),
-    flags: [
-      '--dev-client',
-      '--port',
-      PORTS.METRO_PORT,
-      PHONE_HOST === '127.0.0.1' ? '--localhost' : '--lan',
-    ],
-    env: { API_URL: PHONE_API_URL, REACT_NATIVE_PACKAGER_HOSTNAME: PHONE_HOST },
+    flags: ['--dev-client', '--port', PORTS.METRO_PORT, isOnLan ? '--lan' : '--localhost'],
+    env: {
+      API_URL: PHONE_API_URL,
+      REACT_NATIVE_PACKAGER_HOSTNAME: PHONE_HOST,
+      // An iPhone finds Metro by Bonjour alone, which a headless Expo leaves off.
+      EXPO_UNSTABLE_BONJOUR: String(isOnLan),
+    },
   });
 
 const startPreview = () =>
