@@ -18,12 +18,13 @@ const locationWhileInUse = {
   isIosBackgroundLocationEnabled: true,
   locationAlwaysAndWhenInUsePermission: false,
   locationAlwaysPermission: false,
-  motionUsagePermission: false,
 };
 
 const listPlugins = ({ androidMapKey, canUploadToSentry }) => [
   // Expo applies the first plugin's edits last.
   './config/withFewerPermissions.js',
+  './config/withFreshReleaseBundle.js',
+  './config/withoutForcedDark.js',
   'expo-background-task',
   ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
   'expo-dev-client',

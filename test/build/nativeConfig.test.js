@@ -1,6 +1,6 @@
 import { runExpo } from './runExpo.js';
 
-let config, manifest, application, ios;
+let config, manifest, application, appTheme, ios;
 
 beforeAll(async () => {
   const settings = { GOOGLE_MAPS_API_KEY: 'map-key' };
@@ -9,6 +9,7 @@ beforeAll(async () => {
   ios = modResults.ios;
   manifest = modResults.android.manifest.manifest;
   application = manifest.application[0];
+  appTheme = modResults.android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
 });
 
 // The dev client takes its own text out of a release.
@@ -53,6 +54,12 @@ test('Android can lay the app out right to left', () => {
   expect(application.$['android:supportsRtl']).toBe('true');
 });
 
+test("Android may not invert the app's colours in dark mode", () => {
+  const forceDark = appTheme.item.find(({ $ }) => $.name === 'android:forceDarkAllowed');
+
+  expect(forceDark._).toBe('false');
+});
+
 test('Android is given the map key', () => {
   expect(application['meta-data']).toContainEqual({
     $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'map-key' },
@@ -63,11 +70,12 @@ test('the app is told only the settings that are set', () => {
   expect(config.extra).toEqual({ apiUrl: 'http://localhost:3000', hasAndroidMapKey: true });
 });
 
-test('iOS asks only for what the app uses', () => {
+test('iOS explains only what the app uses, and motion, which the App Store requires', () => {
   expect(iosPermissions().sort()).toEqual([
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 });
