@@ -15,6 +15,7 @@ import { serveSockets } from './sockets/serveSockets.js';
 import { createBusAlerts } from './tracking/createBusAlerts.js';
 import { createLiveFeed } from './tracking/createLiveFeed.js';
 import { createRoadMemory } from './tracking/history.js';
+import { passPublicKey } from '../domain/pass.js';
 
 // Fixes have their own, so that a rush of other requests doesn't hold the buses up.
 const FIX_CONNECTIONS = 3;
@@ -31,6 +32,7 @@ const createServices = ({ pool, clock, logger, whatsAppSender, tokenSecret, pass
     logger,
     whatsAppSender,
     passSigningKey,
+    passPublicKey: passPublicKey(passSigningKey),
     io,
     pushGateway,
     roadOf,

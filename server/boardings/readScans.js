@@ -1,6 +1,6 @@
 import { webcrypto } from 'node:crypto';
 
-import { passPublicKey, unpackPass } from '../../domain/pass.js';
+import { unpackPass } from '../../domain/pass.js';
 import { scanSchema } from '../../domain/schemas/boardings.js';
 
 const { subtle } = webcrypto;
@@ -19,8 +19,8 @@ const readScan = async (input, publicKey) => {
 };
 
 /** Each scan with its `subscriptionId`. Of a malformed or forged one, only the `id` is left. */
-export const readScans = async (inputs, passSigningKey) => {
-  const keyBytes = Buffer.from(passPublicKey(passSigningKey), 'hex');
+export const readScans = async (inputs, passPublicKey) => {
+  const keyBytes = Buffer.from(passPublicKey, 'hex');
   const publicKey = await subtle.importKey('raw', keyBytes, 'Ed25519', false, ['verify']);
 
   const scans = [];

@@ -60,8 +60,8 @@ const resultOf = (scan, boardings) => {
   return { id: scan.id, result, boardedAt, riderName };
 };
 
-export const recordScans = async ({ user, body }, { pool, clock, passSigningKey }) => {
-  const sent = await readScans(body.scans, passSigningKey);
+export const recordScans = async ({ user, body }, { pool, clock, passPublicKey }) => {
+  const sent = await readScans(body.scans, passPublicKey);
 
   return inTransaction(pool, async (db) => {
     // The lock keeps the supervisor from being erased before their scans are stored.

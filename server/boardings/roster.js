@@ -1,4 +1,3 @@
-import { passPublicKey } from '../../domain/pass.js';
 import { queryAll, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';
 import { wholeList } from '../http/lists.js';
@@ -14,7 +13,7 @@ export const PASS_HOLDER_COLUMNS = `
     ORDER BY period_start
   ) AS periods`;
 
-export const readRoster = async ({ user, params }, { pool, clock, passSigningKey }) => {
+export const readRoster = async ({ user, params }, { pool, clock, passPublicKey }) => {
   const trip = await queryOne(pool, 'SELECT id, line_id, date FROM trips WHERE id = $1', [
     params.id,
   ]);
@@ -37,9 +36,5 @@ export const readRoster = async ({ user, params }, { pool, clock, passSigningKey
      ORDER BY stops."order", users.name`,
     [trip.id, trip.lineId, trip.date]
   );
-  return {
-    ...wholeList(entries),
-    passPublicKey: passPublicKey(passSigningKey),
-    serverTime: clock.now(),
-  };
+  return { ...wholeList(entries), passPublicKey, serverTime: clock.now() };
 };

@@ -12,6 +12,8 @@ CREATE TABLE subscriptions (
   start_at date,
   end_at date,
   pass_token text,
+  -- The key that checks pass_token.
+  pass_public_key text,
   -- The plan's terms when the rider asked for a period. Its approval clears them.
   quoted_price numeric(9, 2),
   quoted_currency text,

@@ -1,8 +1,8 @@
 import { activatedAlert, rejectedAlert } from './alerts.js';
+import { issuePass } from './passes.js';
 import { readReceiptOwner, RECEIPT_COLUMNS } from './readReceipts.js';
 import { readSubscription } from './readSubscriptions.js';
 import { checkNotCancelled } from './rules.js';
-import { signPass } from '../../domain/pass.js';
 import { addDaysTo } from '../../domain/time.js';
 import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryOne } from '../database/query.js';
@@ -16,22 +16,22 @@ const datesOnceApproved = ({ status, startAt, endAt, durationDays }, today) =>
     ? { startAt, periodStart: addDaysTo(endAt, 1), endAt: addDaysTo(endAt, durationDays) }
     : { startAt: today, periodStart: today, endAt: addDaysTo(today, durationDays) };
 
-const approve = async (db, { receipt, subscription, today }, { passSigningKey, pushGateway }) => {
+const approve = async (db, { receipt, subscription, today }, services) => {
   const { id: subscriptionId, userId } = subscription;
   const { startAt, periodStart, endAt } = datesOnceApproved(subscription, today);
-  const passToken = signPass({ subscriptionId, userId, endAt }, passSigningKey);
   await db.query(
-    `UPDATE subscriptions SET status = 'active', start_at = $2, end_at = $3, pass_token = $4,
+    `UPDATE subscriptions SET status = 'active', start_at = $2, end_at = $3,
        quoted_price = NULL, quoted_currency = NULL, quoted_days = NULL
      WHERE id = $1`,
-    [subscriptionId, startAt, endAt, passToken]
+    [subscriptionId, startAt, endAt]
   );
+  await issuePass(db, { subscriptionId, userId, endAt }, services);
   await db.query('UPDATE receipts SET period_start = $2, period_end = $3 WHERE id = $1', [
     receipt.id,
     periodStart,
     endAt,
   ]);
-  await pushGateway.sendEach(db, [activatedAlert({ ...subscription, endAt })]);
+  await services.pushGateway.sendEach(db, [activatedAlert({ ...subscription, endAt })]);
 };
 
 const reject = async (db, { receipt, subscription }, { pushGateway }) => {
@@ -45,8 +45,9 @@ export const reviewReceipt = ({ user, params, body }, services) =>
   inTransaction(services.pool, async (db) => {
     const { subscriptionId, userId, lineId } = await readReceiptOwner(db, params.id);
     await checkRunsLine(db, user, lineId);
-    if (userId === user.id)
+    if (userId === user.id) {
       throw new Refusal(403, 'own_receipt', 'Nobody reviews their own receipt.');
+    }
 
     await lockUsers(db, [userId, user.id]);
     const today = dateIn(user.timeZone, services.clock.now());
@@ -62,8 +63,7 @@ export const reviewReceipt = ({ user, params, body }, services) =>
     );
     if (!receipt) throw new Refusal(409, 'already_reviewed', 'The receipt was already reviewed.');
 
-    if (receipt.status === 'approved')
-      await approve(db, { receipt, subscription, today }, services);
-    else await reject(db, { receipt, subscription }, services);
+    const decide = receipt.status === 'approved' ? approve : reject;
+    await decide(db, { receipt, subscription, today }, services);
     return receipt;
   });

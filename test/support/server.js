@@ -24,10 +24,10 @@ export const createScratchDatabase = async () => {
 };
 
 /** Runs a real server on that database. It has `url`, `pool`, `services` and `stop`. */
-export const serveDatabase = async (databaseUrl) => {
+export const serveDatabase = async (databaseUrl, secrets = SECRETS) => {
   const logger = pino({}, { write: (line) => server.logLines.push(line) });
   const pool = createPool(databaseUrl, logger);
-  const running = createServer({ pool, clock, logger, whatsAppSender: whatsApp, ...SECRETS });
+  const running = createServer({ pool, clock, logger, whatsAppSender: whatsApp, ...secrets });
   const port = await running.listen(0, '127.0.0.1');
   const stop = async () => {
     await running.close();
@@ -46,9 +46,9 @@ export const setUpServer = () => {
 };
 
 /** Puts a new server, with nothing in its memory, in the place of the file's server. */
-export const restartServer = async () => {
+export const restartServer = async (secrets) => {
   await server.stop();
-  Object.assign(server, await serveDatabase(server.databaseUrl));
+  Object.assign(server, await serveDatabase(server.databaseUrl, secrets));
 };
 
 export const callerWith = (token) => createCaller(server.url, token);

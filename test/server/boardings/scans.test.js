@@ -1,13 +1,14 @@
 import { signPass } from '../../../domain/pass.js';
 import { at, clock } from '../../support/clock.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
-import { setUpServer } from '../../support/server.js';
+import { restartServer, runJobs, SECRETS, setUpServer } from '../../support/server.js';
 import {
   newScan,
   pay,
   scanPass,
   sendScans,
   subscribedRider,
+  subscriptionOf,
   unpaidRider,
 } from '../../support/subscriptions.js';
 import { newTrip, runningTrip } from '../../support/trips.js';
@@ -128,4 +129,14 @@ test('refuses a scan on a trip that has not started', async () => {
   const scan = await scanPass(trip, rider.passToken, { tripId: later.id });
 
   expect(scan.result).toBe('invalid');
+});
+
+test('gives a rider a pass that boards after the signing key is replaced', async () => {
+  const rider = await subscribedRider({ line });
+  await restartServer({ ...SECRETS, passSigningKey: '4d'.repeat(32) });
+  await runJobs();
+
+  const scan = await scanPass(trip, (await subscriptionOf(rider)).passToken);
+
+  expect(scan.result).toBe('boarded');
 });
