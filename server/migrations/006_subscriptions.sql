@@ -14,7 +14,7 @@ CREATE TABLE subscriptions (
   pass_token text,
   -- The key that checks pass_token.
   pass_public_key text,
-  -- The plan's terms when the rider asked for a period. Its approval clears them.
+  -- The plan's terms when the rider asked for a period. They hold until its approval or expiry.
   quoted_price numeric(9, 2),
   quoted_currency text,
   quoted_days integer,

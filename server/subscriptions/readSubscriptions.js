@@ -9,14 +9,16 @@ export const readSubscriptions = async (db, { userId, today }) => {
     `SELECT subscriptions.id, user_id, subscriptions.line_id, plan_id, pickup_stop_id, drop_stop_id,
        status_on(subscriptions, $2) AS status, start_at, end_at, pass_token, created_at, line,
        pickup.name AS pickup_stop_name, drop_off.name AS drop_stop_name, kind AS plan_kind,
-       coalesce(quoted_price, price) AS amount_due,
-       coalesce(quoted_currency, currency) AS currency,
-       coalesce(quoted_days, duration_days) AS duration_days
+       coalesce(quote.price, plans.price) AS amount_due,
+       coalesce(quote.currency, plans.currency) AS currency,
+       coalesce(quote.days, plans.duration_days) AS duration_days
      FROM subscriptions
      JOIN line_badges USING (line_id)
      JOIN plans ON plans.id = plan_id
      JOIN stops AS pickup ON pickup.id = pickup_stop_id
      JOIN stops AS drop_off ON drop_off.id = drop_stop_id
+     LEFT JOIN LATERAL (VALUES (quoted_price, quoted_currency, quoted_days))
+       AS quote (price, currency, days) ON status_on(subscriptions, $2) <> 'expired'
      WHERE user_id = $1
      ORDER BY serial DESC`,
     [userId, today]

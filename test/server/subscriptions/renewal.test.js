@@ -108,3 +108,16 @@ test('keeps the duration from when a renewal was asked for', async () => {
 
   expect(await subscriptionOf(rider)).toMatchObject({ endAt: '2027-02-20' });
 });
+
+test.each([
+  ['its own price until the subscription ends', '2027-02-10', 600],
+  ['the current price once the subscription has ended', '2027-02-11', 750],
+])('asks of a rejected renewal %s', async (_, date, amountDue) => {
+  const rider = await subscribedRider({ endAt: '2027-02-10' });
+  await reject(rider.line, await uploadReceipt(rider));
+  await changePlan(rider.line, { price: 750 });
+
+  clock.set(at('07:00', date));
+
+  expect(await subscriptionOf(rider)).toMatchObject({ amountDue });
+});
