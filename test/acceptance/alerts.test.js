@@ -9,11 +9,6 @@ import { alertsOf, drive, runningTrip } from '../support/trips';
 
 setUpServer();
 
-// A real server answers in its own time, so not every update can happen inside act().
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 const openHome = async (rider, permission = 'allowed') => {
   await rider.call('PATCH /account', { governorateId: rider.line.governorateId });
   const phone = await phoneOf(rider);

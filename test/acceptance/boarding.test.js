@@ -22,11 +22,6 @@ const RED = { backgroundColor: colors.red };
 
 setUpServer();
 
-// A real server answers in its own time, so not every update can happen inside act().
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 const openAsReviewer = async ({ line }) => {
   await launch(await phoneOf(await newSupervisor({ line })));
   await press(/Review receipts/);

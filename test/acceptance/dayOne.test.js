@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { newPhoneOnServer } from './support/realPhone';
 import { createDatabase, databaseUrlFor } from '../../dev/databases';
@@ -14,6 +14,7 @@ import {
   signInWithPassword,
   type,
 } from '../app/support/actions';
+import { showToCamera } from '../app/support/scanActions';
 import { PASSWORD } from '../support/people';
 import { startServerProcess } from '../support/processes';
 import { createOrganizationAtMidday } from '../support/realTimeOrganization';
@@ -28,8 +29,6 @@ beforeAll(async () => {
   await createDatabase(emptyDatabase);
   Object.assign(server, await startServerProcess({ DATABASE_URL: databaseUrlFor(emptyDatabase) }));
   organization = await createOrganizationAtMidday(databaseUrlFor(emptyDatabase));
-  // A real server answers in its own time, so not every update can happen inside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 afterAll(() => server.stop());
@@ -149,8 +148,7 @@ const showPass = async () => {
 const startTripAndScan = async (pass) => {
   await press('Start trip');
   await press('Scan');
-  const camera = await screen.findByTestId('camera');
-  await act(async () => fireEvent(camera, 'code', pass));
+  await showToCamera(pass);
 };
 
 test(

@@ -9,11 +9,6 @@ import { pendingReceipt, reject, subscriptionOf, unpaidRider } from '../support/
 
 setUpServer();
 
-// A real server answers in its own time, so not every update can happen inside act().
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 const openAppInCairo = async (rider) => {
   const cairo = await governorateNamed('Cairo');
   await rider.call('PATCH /account', { governorateId: cairo.id });

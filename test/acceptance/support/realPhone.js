@@ -10,6 +10,11 @@ import { server } from '../../support/server';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// A real server answers in its own time, so not every update can happen inside act().
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // Jest's React Native presets have no working XHR, so requests go through Node's HTTP.
 const sendOverHttp = nodeAxios.getAdapter('http');
 

@@ -18,3 +18,5 @@ export const launchWithFakeGateway = async ({ permission = 'allowed', ...options
 
 export const notify = ({ pushGateway, server }, { body = 'Some news.', ...details } = {}) =>
   act(() => pushGateway.send([server.user.id], 'A title', body, details));
+
+export const pushAlert = (server, item) => act(async () => server.push('inbox:added', item));
