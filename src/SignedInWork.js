@@ -6,12 +6,14 @@ import { useScanSync } from './state/scanning/useScanSync';
 import { useLockAfterAbsence } from './state/signIn/lock';
 import { useSignOutOnRefusal } from './state/signIn/signOut';
 import { useSocketConnection } from './state/socket';
+import { useRoleWatch } from './state/useRoleWatch';
 
 /** What goes on behind every screen while someone is signed in. */
 const SignedInWork = () => {
   useSignOutOnRefusal();
   useLockAfterAbsence();
   useAccountSync();
+  useRoleWatch();
   useSocketConnection();
   useAlertDelivery();
   useDraftUpkeep();

@@ -7,12 +7,19 @@ import { keepUserAtom } from './session';
 import { DAYS_TO_ERASE } from '../../domain/schemas/account';
 import { addDaysTo, dateAt } from '../../domain/time';
 
+const changeCountAtom = atom(0);
+
+const keepChange = (set, user) => {
+  set(changeCountAtom, (count) => count + 1);
+  return set(keepUserAtom, user);
+};
+
 export const changeAccountAtom = atom(null, async (get, set, change) => {
-  await set(keepUserAtom, await set(callApiAtom, 'PATCH /account', change));
+  await keepChange(set, await set(callApiAtom, 'PATCH /account', change));
 });
 
 export const requestDeletionAtom = atom(null, async (get, set) => {
-  await set(keepUserAtom, await set(callApiAtom, 'POST /account/deletion-request'));
+  await keepChange(set, await set(callApiAtom, 'POST /account/deletion-request'));
 });
 
 export const deletionDateOf = ({ deletionRequestedAt, organization }) =>
@@ -20,8 +27,10 @@ export const deletionDateOf = ({ deletionRequestedAt, organization }) =>
 
 // The server writes alerts in the account's language, so it has to learn the phone's.
 const syncAccountAtom = atom(null, async (get, set) => {
+  const changeCount = get(changeCountAtom);
   const user = await set(callApiAtom, 'GET /account');
-  await set(keepUserAtom, user);
+  // A slow answer knows nothing of a change that was saved meanwhile.
+  if (changeCount === get(changeCountAtom)) await set(keepUserAtom, user);
   const locale = get(languageAtom);
   if (user.locale !== locale) await set(changeAccountAtom, { locale });
   return user;

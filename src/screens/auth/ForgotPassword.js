@@ -17,7 +17,7 @@ const ForgotPassword = ({ navigation, route }) => {
     defaultValues: { phone: route.params.phone },
     onSubmit: async ({ phone }) => {
       await requestCode(phone);
-      navigation.navigate('ResetCode', { phone });
+      if (navigation.isFocused()) navigation.navigate('ResetCode', { phone });
     },
   });
 

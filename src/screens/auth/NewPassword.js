@@ -5,14 +5,16 @@ import { Text } from 'react-native-paper';
 import { resetCompleteSchema } from '../../../domain/schemas/auth';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
-import LeaveGuard, { GO_BACK_UNASKED } from '../../components/form/LeaveGuard';
+import LeaveGuard from '../../components/form/LeaveGuard';
 import PasswordField from '../../components/form/PasswordField';
 import Submit from '../../components/form/Submit';
+import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { completeResetAtom } from '../../state/signIn/password';
 
 const NewPassword = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { phone, resetToken } = route.params;
   const completeReset = useSetAtom(completeResetAtom);
   const form = useSchemaForm({
@@ -39,11 +41,7 @@ const NewPassword = ({ navigation, route }) => {
         onSubmitEditing={form.submit}
       />
       {form.failure?.code === 'reset_expired' && (
-        <Button
-          kind="secondary"
-          label={t('auth.requestNewCode')}
-          onPress={() => navigation.dispatch(GO_BACK_UNASKED)}
-        />
+        <Button kind="secondary" label={t('auth.requestNewCode')} onPress={closeScreen} />
       )}
     </Screen>
   );

@@ -12,7 +12,7 @@ const ResetCode = ({ navigation, route }) => {
 
   const verify = async (values) => {
     const { resetToken } = await verifyCode(values);
-    navigation.replace('NewPassword', { phone, resetToken });
+    if (navigation.isFocused()) navigation.replace('NewPassword', { phone, resetToken });
   };
 
   const requestAgain = async () => {

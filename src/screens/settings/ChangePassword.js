@@ -6,12 +6,14 @@ import Screen from '../../components/Screen';
 import LeaveGuard from '../../components/form/LeaveGuard';
 import PasswordField from '../../components/form/PasswordField';
 import Submit from '../../components/form/Submit';
+import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useWrite } from '../../state/api';
 import { useToast } from '../../state/toast';
 
-const ChangePassword = ({ navigation }) => {
+const ChangePassword = () => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const toast = useToast();
   const write = useWrite();
   const form = useSchemaForm({
@@ -20,7 +22,7 @@ const ChangePassword = ({ navigation }) => {
     onSubmit: async (passwords) => {
       await write('POST /account/password', passwords);
       toast(t('settings.passwordChanged'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -12,14 +12,16 @@ import RadioRow from '../../components/RadioRow';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
 import StateMessage from '../../components/StateMessage';
+import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { changeAccountAtom } from '../../state/account';
 import { useGovernorates } from '../../state/governorates';
 import { needsGovernorate, useUser } from '../../state/user';
 
 const bothNames = ({ nameAr, nameEn }) => `${nameAr} ${nameEn}`;
 
-const GovernoratePicker = ({ navigation }) => {
+const GovernoratePicker = () => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const user = useUser();
   const governoratesQuery = useGovernorates();
   const changeAccount = useSetAtom(changeAccountAtom);
@@ -28,7 +30,8 @@ const GovernoratePicker = ({ navigation }) => {
 
   const save = async () => {
     await changeAccount({ governorateId });
-    if (navigation.canGoBack()) navigation.goBack();
+    // For a new rider there is nothing to go back to: Home takes this screen's place.
+    if (!needsGovernorate(user)) closeScreen();
   };
 
   return (

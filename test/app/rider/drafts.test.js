@@ -1,12 +1,12 @@
 import { aUser, idNumber } from '../../../dev/fakeServer/records';
-import { createStoreFor } from '../../../src/state/device';
+import { createStoreFor, deviceAtom } from '../../../src/state/device';
+import { pickDraftPhotoAtom } from '../../../src/state/drafts/draftPhotos';
 import { changeDraftAtom, draftsAtom, removeDraftAtom } from '../../../src/state/drafts/drafts';
 import { userAtom } from '../../../src/state/user';
-import { createFakeStorage } from '../support/phone/stores';
-import { createFakeSystem } from '../support/phone/system';
+import { createPhone } from '../support/phone/createPhone';
 
 const signedInStore = () => {
-  const store = createStoreFor({ storage: createFakeStorage(), system: createFakeSystem('en') });
+  const store = createStoreFor(createPhone({}));
   store.set(userAtom, aUser());
   return store;
 };
@@ -30,4 +30,17 @@ test("leaves another subscription's draft alone when one is removed", async () =
   expect(store.get(draftsAtom)).toEqual({
     evening: { id: expect.any(String), reference: '880315' },
   });
+});
+
+test('keeps no photo that comes after its account has left', async () => {
+  const store = signedInStore();
+  const { photos } = store.get(deviceAtom);
+  photos.pick.mockImplementationOnce(() => {
+    store.set(userAtom, null);
+    return photos.pick();
+  });
+
+  await store.set(pickDraftPhotoAtom, 'morning', 'camera');
+
+  expect(photos.files.size).toBe(0);
 });

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { home, worldAtHome, worldWithFingerprint } from './support';
 import { unguardedValues } from './unguardedValues';
 import { listOf } from '../../../dev/fakeServer/records';
+import { SECOND } from '../../../domain/time';
 import { leaveApp, press, restart, returnToApp, type } from '../support/actions';
+import { passTime } from '../support/fakeWorld';
 
 const TOGGLE = /Sign in with fingerprint/;
 
@@ -113,6 +115,32 @@ test('changes the password', async () => {
 
   const [{ body }] = server.requestsTo('POST /account/password');
   expect(body).toEqual({ currentPassword: 'a long password', newPassword: 'a longer password' });
+  expect(screen.getByText('Account code')).toBeOnTheScreen();
+});
+
+test('stays on Settings when a slow password change ends after its form was left', async () => {
+  const { server } = await worldAtSettings();
+  server.delay('POST /account/password', 5 * SECOND);
+  await press(/Change password/);
+  await type('Current password', 'a long password');
+  await type('New password', 'a longer password');
+  await press('Save password');
+  await press('Back');
+
+  await passTime(5 * SECOND);
+
+  expect(screen.getByText('Account code')).toBeOnTheScreen();
+});
+
+test('stays on Settings when a slow change of governorate ends after its list was left', async () => {
+  const { server } = await worldAtSettings();
+  server.delay('PATCH /account', 5 * SECOND, server.user);
+  await press(/Governorate/);
+  await press('Save');
+  await press('Back');
+
+  await passTime(5 * SECOND);
+
   expect(screen.getByText('Account code')).toBeOnTheScreen();
 });
 

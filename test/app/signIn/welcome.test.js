@@ -161,6 +161,20 @@ describe('Forgot password', () => {
     expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
   });
 
+  test('stays on Welcome when a slow check of the code ends after it was left', async () => {
+    const { server } = await worldAtWelcome();
+    server.delay('POST /auth/reset/verify', 5 * SECOND, { resetToken: 'a-reset-token' });
+    await requestCode();
+    await type('6-digit code', '012345');
+    await press('Continue');
+    await press('Back');
+    await press('Back');
+
+    await passTime(5 * SECOND);
+
+    expect(screen.getByText('Forgot password?')).toBeOnTheScreen();
+  });
+
   test('leads to a new code when the password came too late', async () => {
     const { server } = await worldAtWelcome();
     server.refuse('POST /auth/reset/complete', 400, 'reset_expired');

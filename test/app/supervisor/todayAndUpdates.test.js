@@ -9,9 +9,10 @@ import {
   idNumber,
   listOf,
 } from '../../../dev/fakeServer/records';
+import { SECOND } from '../../../domain/time';
 import { at } from '../../support/clock';
 import { launch, pickTime, press, select, type } from '../support/actions';
-import { loseSignal } from '../support/fakeWorld';
+import { loseSignal, passTime } from '../support/fakeWorld';
 
 const tripsOnLines = (count) =>
   Array.from({ length: count }, (_, index) => {
@@ -175,6 +176,19 @@ describe('Post update', () => {
     const [first, again, edited] = noticesOn(server);
     expect(again.id).toBe(first.id);
     expect(edited.id).not.toBe(first.id);
+  });
+
+  test('closes no other screen when a slow update is sent after its form was left', async () => {
+    const { server } = await openToday();
+    server.delay('POST /notices', 5 * SECOND);
+    await writeUpdate();
+    await press('Send to riders');
+    await press('Back');
+    await press('Roster');
+
+    await passTime(5 * SECOND);
+
+    expect(screen.getByText('Trip roster')).toBeOnTheScreen();
   });
 
   test('cancels a trip with a reason', async () => {

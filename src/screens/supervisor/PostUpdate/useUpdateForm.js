@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { noticeSchema } from '../../../../domain/schemas/trips';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useWrite } from '../../../state/api';
 import { useDevice } from '../../../state/device';
@@ -19,7 +19,7 @@ const firstValues = ({ lines, trips, about }) => {
 /** The form, with the chosen line's trips and the chosen one of them. */
 export const useUpdateForm = ({ lines, trips, about }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { system } = useDevice();
   const write = useWrite();
   const toast = useToast();
@@ -31,7 +31,7 @@ export const useUpdateForm = ({ lines, trips, about }) => {
     idsByContent.current[content] ??= system.newId();
     await write('POST /notices', { ...notice, id: idsByContent.current[content] });
     toast(t('trips.sent'));
-    navigation.goBack();
+    closeScreen();
   };
 
   const defaultValues = firstValues({ lines, trips, about });

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { GO_BACK_UNASKED } from '../../../components/form/LeaveGuard';
+import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSendReview } from '../../../state/receiptsToReview';
 import { useShowError, useToast } from '../../../state/toast';
 
@@ -10,7 +9,7 @@ const FINAL_REFUSALS = ['already_reviewed', 'subscription_cancelled', 'not_found
 
 export const useDecide = (receiptId) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const sendReview = useSendReview(receiptId);
   const showToast = useToast();
   const showError = useShowError();
@@ -23,6 +22,6 @@ export const useDecide = (receiptId) => {
       if (!FINAL_REFUSALS.includes(error.code)) throw error;
       showError(error);
     }
-    if (navigation.isFocused()) navigation.dispatch(GO_BACK_UNASKED);
+    closeScreen();
   };
 };

@@ -1,6 +1,7 @@
 import { search } from '../../../../domain/search';
 import { HOUR } from '../../../../domain/time';
 import { isOver } from '../../../state/trips';
+import { tripAsOfNow } from '../tripAsOfNow';
 
 const MISSED_AFTER = 2 * HOUR;
 const GROUPS = ['running', 'coming', 'missed', 'over'];
@@ -13,12 +14,7 @@ const groupOf = (trip, now) => {
 
 /** The one trip that heads the screen, if any is left today, and the others. */
 export const chooseLead = (listedTrips, { ownTripId, userId, now }) => {
-  // A list that was saved hours ago can still call a forgotten trip running.
-  const hasEndedItself = ({ id, status, endsBy }) =>
-    status === 'running' && id !== ownTripId && now >= Date.parse(endsBy);
-  const trips = listedTrips.map((trip) =>
-    hasEndedItself(trip) ? { ...trip, status: 'ended' } : trip
-  );
+  const trips = listedTrips.map((trip) => tripAsOfNow(trip, { ownTripId, now }));
 
   const running = trips.filter(({ status }) => status === 'running');
   const lead =

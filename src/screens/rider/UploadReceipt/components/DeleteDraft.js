@@ -1,21 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../../../components/ConfirmDialog';
 import IconButton from '../../../../components/IconButton';
+import { useCloseScreen } from '../../../../components/form/useCloseScreen';
 import { removeDraftAtom } from '../../../../state/drafts/drafts';
 
 const DeleteDraft = ({ subscriptionId, disabled }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const removeDraft = useSetAtom(removeDraftAtom);
   const [isAsking, setIsAsking] = useState(false);
 
   const remove = async () => {
     await removeDraft(subscriptionId);
-    navigation.goBack();
+    closeScreen();
   };
 
   return (

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cancellationSchema } from '../../../../../domain/schemas/trips';
 import ActionButton from '../../../../components/ActionButton';
 import FormDialog from '../../../../components/form/FormDialog';
-import { GO_BACK_UNASKED } from '../../../../components/form/LeaveGuard';
 import TextField from '../../../../components/form/TextField';
+import { useCloseScreen } from '../../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { useCancelTrip } from '../../../../state/onTrip/ending';
 import { useToast } from '../../../../state/toast';
@@ -14,7 +13,7 @@ import { useToast } from '../../../../state/toast';
 /** A message that was already typed for riders is offered as the reason. */
 const CancelTrip = ({ trip, getMessage }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const cancelTrip = useCancelTrip();
   const toast = useToast();
   const [isAsking, setIsAsking] = useState(false);
@@ -25,7 +24,7 @@ const CancelTrip = ({ trip, getMessage }) => {
     onSubmit: async ({ reason }) => {
       await cancelTrip(trip.id, reason);
       toast(t('trips.cancelled'));
-      navigation.dispatch(GO_BACK_UNASKED);
+      closeScreen();
     },
   });
 
