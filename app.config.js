@@ -26,6 +26,8 @@ const listPlugins = ({ androidMapKey, canUploadToSentry }) => [
   './config/withFreshReleaseBundle.js',
   './config/withoutForcedDark.js',
   'expo-background-task',
+  // iOS kills an app at launch if it was built with Xcode 27 and has no scenes.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
   'expo-dev-client',
   ['expo-image-picker', { microphonePermission: false }],

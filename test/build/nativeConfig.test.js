@@ -94,6 +94,10 @@ test('iOS keeps sharing the position in the background', () => {
   expect(ios.infoPlist.UIBackgroundModes).toContain('location');
 });
 
+test('iOS starts the app in a scene, as Xcode 27 requires', () => {
+  expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
 test('iOS claims no remote push', () => {
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
 });
