@@ -1,15 +1,23 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-import { inPasswordQueue } from './passwordQueue.js';
 import { queryOne } from '../database/query.js';
 import { Refusal, signedOut } from '../http/Refusal.js';
+import { createQueue } from '../http/createQueue.js';
 
 // OWASP's settings for argon2id, which is the library's default variant.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 // More hashes at once would take the processor from position delivery.
 const twoAtATime = pLimit(2);
+
+export const PASSWORD_QUEUE = {
+  // More turns than hashes, so that no hash waits while a try is counted in the database.
+  atOnce: 4,
+  // Several seconds of work. The app would have given up on anything further back.
+  maxWaiting: 500,
+};
+export const inPasswordQueue = createQueue(PASSWORD_QUEUE);
 
 const wrongPassword = () => new Refusal(403, 'wrong_password', 'The password is wrong.');
 

@@ -2,8 +2,8 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { notFound } from './Refusal.js';
-import { answerError } from './answerError.js';
 import { createRouter } from './createRouter.js';
+import { refusalFor } from './refusalFor.js';
 import { logRequests } from '../logging.js';
 import { routes } from '../routes.js';
 
@@ -23,7 +23,10 @@ export const createApp = (services, trustProxy) => {
   app.use(() => {
     throw notFound('route');
   });
-  app.use(answerError(services.logger));
+  app.use((error, request, response, _next) => {
+    const { status, body } = refusalFor(error, services.logger, request.route?.path);
+    response.status(status).json(body);
+  });
 
   return app;
 };

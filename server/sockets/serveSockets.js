@@ -1,9 +1,9 @@
-import { refusalFor } from './refusalFor.js';
 import { sessionRoom, userRoom } from './rooms.js';
 import { readSessions } from './sessions.js';
 import { socketEvents } from './socketEvents.js';
 import { inBatches } from '../database/inBatches.js';
 import { signedOut } from '../http/Refusal.js';
+import { refusalFor } from '../http/refusalFor.js';
 
 export const serveSockets = (services) => {
   const { io, pool, tokens, rateLimits, logger } = services;
@@ -19,7 +19,7 @@ export const serveSockets = (services) => {
       socket.data = { sessionId, user, lineIds: new Set() };
       next();
     } catch (error) {
-      const data = refusalFor(error, logger);
+      const data = refusalFor(error, logger, 'connection').body;
       next(Object.assign(new Error(data.message), { data }));
     }
   };
@@ -34,23 +34,23 @@ export const serveSockets = (services) => {
     }
   };
 
-  const answer = async (socket, handle, details) => {
+  const answer = async (socket, event, details) => {
     const acknowledge = details.find((detail) => typeof detail === 'function');
     try {
       await rateLimits.callsByUser.spend(socket.data.user.id);
-      const reply = await handle(socket, details[0], services);
+      const reply = await socketEvents[event](socket, details[0], services);
       acknowledge?.(reply);
     } catch (error) {
-      const refusal = refusalFor(error, logger);
-      acknowledge?.(refusal);
+      const refusal = refusalFor(error, logger, event);
+      acknowledge?.(refusal.body);
     }
   };
 
   io.use(admit);
   io.on('connection', (socket) => {
     socket.join([userRoom(socket.data.user.id), sessionRoom(socket.data.sessionId)]);
-    for (const [event, handle] of Object.entries(socketEvents)) {
-      socket.on(event, (...details) => answer(socket, handle, details));
+    for (const event of Object.keys(socketEvents)) {
+      socket.on(event, (...details) => answer(socket, event, details));
     }
     confirmSession(socket);
   });

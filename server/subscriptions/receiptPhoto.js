@@ -1,9 +1,9 @@
 import multer from 'multer';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { MAX_RECEIPT_BYTES } from '../../domain/limits.js';
 import { invalidInput, Refusal } from '../http/Refusal.js';
+import { createQueue } from '../http/createQueue.js';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXELS = 25_000_000;
@@ -19,8 +19,13 @@ const readForm = multer({
   },
 }).single('image');
 
-// Photos share Node's few worker threads with the token check of every bus position.
-const oneAtATime = pLimit(1);
+export const PHOTO_QUEUE = {
+  // Photos share Node's few worker threads with the token check of every bus position.
+  atOnce: 1,
+  // Each of them waits in memory.
+  maxWaiting: 200,
+};
+export const inPhotoQueue = createQueue(PHOTO_QUEUE);
 
 const notAPhoto = () => new Refusal(400, 'image_invalid', 'The receipt is not a readable photo.');
 
@@ -48,9 +53,11 @@ const encodeAfresh = async (bytes) => {
 /** The upload as an upright JPEG, without metadata such as where it was taken. */
 export const cleanPhoto = async (file) => {
   if (!file) throw invalidInput({ image: 'required' });
-  try {
-    return await oneAtATime(() => encodeAfresh(file.buffer));
-  } catch {
-    throw notAPhoto();
-  }
+  return inPhotoQueue(async () => {
+    try {
+      return await encodeAfresh(file.buffer);
+    } catch {
+      throw notAPhoto();
+    }
+  });
 };

@@ -5,6 +5,7 @@ import { SECOND } from '../../domain/time.js';
 
 const SNAPSHOT_LIFE = 5 * SECOND;
 const MAX_SNAPSHOTS = 1000;
+const MAX_LINES_COUNTED = 10_000;
 
 const asOf = (line, serverTime) => {
   const notInThePast = (stop) =>
@@ -17,7 +18,7 @@ const asOf = (line, serverTime) => {
 export const createLineSnapshots = (services) => {
   const { clock } = services;
   const snapshots = new LRUCache({ max: MAX_SNAPSHOTS });
-  let changeCount = 0;
+  const changeCounts = new LRUCache({ max: MAX_LINES_COUNTED });
 
   const readOrShare = async (user, lineId) => {
     const kept = snapshots.get(lineId);
@@ -35,16 +36,15 @@ export const createLineSnapshots = (services) => {
 
   /** The live line, with every change that this server has heard of. */
   const read = async (user, lineId) => {
-    const changesBefore = changeCount;
+    const changesBefore = changeCounts.get(lineId);
     const line = await readOrShare(user, lineId);
-    // If the change was to another line, asking again costs no query.
-    if (changeCount > changesBefore) return read(user, lineId);
+    if (changeCounts.get(lineId) !== changesBefore) return read(user, lineId);
     return asOf(line, clock.now().toISOString());
   };
 
   const forget = (lineId) => {
     snapshots.delete(lineId);
-    changeCount += 1;
+    changeCounts.set(lineId, (changeCounts.get(lineId) ?? 0) + 1);
   };
 
   return { read, forget };

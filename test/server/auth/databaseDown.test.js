@@ -2,6 +2,7 @@ import { whileDatabaseIsDown } from '../../support/database.js';
 import { newRider } from '../../support/people.js';
 import { setUpServer } from '../../support/server.js';
 import { tryLogin, tryRefresh } from '../../support/signIn.js';
+import { connect } from '../../support/sockets.js';
 
 setUpServer();
 
@@ -20,4 +21,12 @@ test('signs nobody out for a refresh that met a database that was down', async (
 
   expect(reply.status).toBe(503);
   expect(await tryRefresh(session)).toMatchObject({ status: 200 });
+});
+
+test('tells a socket that connects that the database is down', async () => {
+  const rider = await newRider();
+
+  const connecting = whileDatabaseIsDown(() => connect(rider));
+
+  await expect(connecting).rejects.toMatchObject({ data: { code: 'unavailable' } });
 });

@@ -1,6 +1,6 @@
-import { inPasswordQueue, MAX_WAITING, TURNS_AT_ONCE } from '../../../server/auth/passwordQueue.js';
+import { inPasswordQueue, PASSWORD_QUEUE } from '../../../server/auth/passwords.js';
 import { RATES } from '../../../server/http/createRateLimits.js';
-import { countBy, inParallel } from '../../support/parallel.js';
+import { countBy, inParallel, whileQueueIsFull } from '../../support/parallel.js';
 import { newPhone, newRider, PASSWORD } from '../../support/people.js';
 import { server, setUpServer } from '../../support/server.js';
 import {
@@ -130,15 +130,9 @@ test('refuses a position once its trip has used up its calls', async () => {
 });
 
 test('refuses a sign-in without waiting while the queue of passwords is full', async () => {
-  let finishHashes;
-  const slowHash = new Promise((resolve) => {
-    finishHashes = resolve;
-  });
-  const queued = inParallel(TURNS_AT_ONCE + MAX_WAITING, () => inPasswordQueue(() => slowHash));
-
-  const reply = await tryLogin({ phone: newPhone() });
-  finishHashes();
-  await queued;
+  const reply = await whileQueueIsFull(inPasswordQueue, PASSWORD_QUEUE, () =>
+    tryLogin({ phone: newPhone() })
+  );
 
   expect(reply).toMatchObject(TOO_MANY);
 });

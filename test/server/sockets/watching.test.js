@@ -1,4 +1,7 @@
+import { MINUTE } from '../../../domain/time.js';
+import { inTransaction } from '../../../server/database/query.js';
 import { at, clock } from '../../support/clock.js';
+import { untilQueriesWaitForALock } from '../../support/database.js';
 import { newLine, newSupervisor, STOPS } from '../../support/lines.js';
 import { newRider } from '../../support/people.js';
 import { server, setUpServer } from '../../support/server.js';
@@ -155,6 +158,40 @@ test('asks the database nothing for a line that another rider has just watched',
 
   expect(trips).toHaveLength(1);
   expect(query).not.toHaveBeenCalled();
+});
+
+describe('a watch whose reading is slow', () => {
+  /** Holds the reading of the line up for a minute, during which `meanwhile` happens. */
+  const watchSlowly = async ({ line, supervisor }, meanwhile) => {
+    const socket = await connect(supervisor);
+    let reply;
+    await inTransaction(server.pool, async (db) => {
+      await db.query('LOCK stops');
+      reply = socket.emitWithAck('line:watch', line.id);
+      await untilQueriesWaitForALock(1);
+      clock.advance(MINUTE);
+      await meanwhile();
+    });
+    return reply;
+  };
+
+  test('is answered with what changed meanwhile', async () => {
+    const trip = await runningTrip();
+
+    const { trips } = await watchSlowly(trip, () => endTrip(trip));
+
+    expect(trips[0].status).toBe('ended');
+  });
+
+  test('does not start over for a change to another line', async () => {
+    const [trip, other] = [await runningTrip(), await runningTrip()];
+    const query = jest.spyOn(server.pool, 'query');
+
+    await watchSlowly(trip, () => endTrip(other));
+
+    const readings = query.mock.calls.filter(([statement]) => /FROM stops/.test(statement));
+    expect(readings).toHaveLength(1);
+  });
 });
 
 test('keeps an update for a 15-stop line under 3 KB', async () => {

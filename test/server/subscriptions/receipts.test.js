@@ -2,7 +2,9 @@ import sharp from 'sharp';
 
 import { MAX_RECEIPT_BYTES } from '../../../domain/limits.js';
 import { RATES } from '../../../server/http/createRateLimits.js';
+import { inPhotoQueue, PHOTO_QUEUE } from '../../../server/subscriptions/receiptPhoto.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
+import { whileQueueIsFull } from '../../support/parallel.js';
 import { newRider } from '../../support/people.js';
 import { server, setUpServer } from '../../support/server.js';
 import {
@@ -136,6 +138,12 @@ test('asks a rider who has sent too many photos to wait', async () => {
   }
 
   const { body } = await attemptUpload(rider);
+
+  expect(body.code).toBe('too_many_requests');
+});
+
+test('asks a rider to wait while the queue of photos is full', async () => {
+  const { body } = await whileQueueIsFull(inPhotoQueue, PHOTO_QUEUE, () => attemptUpload(rider));
 
   expect(body.code).toBe('too_many_requests');
 });
