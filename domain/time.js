@@ -3,6 +3,10 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+export const after = (instant, milliseconds) => new Date(instant.getTime() + milliseconds);
+
+export const before = (instant, milliseconds) => after(instant, -milliseconds);
+
 const wallClock = (instant, utcOffsetMinutes) =>
   new Date(new Date(instant).getTime() + utcOffsetMinutes * MINUTE).toISOString();
 

@@ -37,15 +37,6 @@ const readPassword = async () => {
   );
 };
 
-const create = async (organization, pool) => {
-  try {
-    return await createOrganization(organization, { pool, clock: systemClock });
-  } catch (error) {
-    if (error.body?.fields?.name !== 'taken') throw error;
-    throw new Error(`There is already an organization named ${organization.name}.`);
-  }
-};
-
 await runCommand(async () => {
   const options = readOptions(OPTIONS);
   const databaseUrl = readDatabaseUrl(process.env);
@@ -61,6 +52,8 @@ await runCommand(async () => {
     admin,
   };
 
-  await withDatabase(databaseUrl, (pool) => create(organization, pool));
+  await withDatabase(databaseUrl, (pool) =>
+    createOrganization(organization, { pool, clock: systemClock })
+  );
   console.log(`Created ${organization.name}. Its admin signs in to the app with ${admin.phone}.`);
 });

@@ -23,7 +23,7 @@ export const eraseNow = async ({ user, params }, services) => {
   await erase(requester.id, services);
 };
 
-export const eraseThoseDue = async (services) => {
+export const eraseDueAccounts = async (services) => {
   const requesters = await queryAll(
     services.pool,
     `SELECT users.id, deletion_requested_at, time_zone

@@ -1,4 +1,5 @@
-import { after, LEFT_BEHIND_LIFE, UNUSED_LIFE } from '../auth/lifetimes.js';
+import { after } from '../../domain/time.js';
+import { LEFT_BEHIND_LIFE, UNUSED_LIFE } from '../auth/lifetimes.js';
 import { confirmPassword, lockAccount } from '../auth/passwords.js';
 import { hashSecret, randomSecret } from '../auth/secrets.js';
 import { closeSockets } from '../auth/sessions.js';

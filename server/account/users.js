@@ -1,8 +1,9 @@
 import { ACCOUNT_CODE_LENGTH } from '../../domain/limits.js';
 import { randomDigits } from '../auth/secrets.js';
 import { queryOne } from '../database/query.js';
-import { notFound, Refusal, signedOut } from '../http/Refusal.js';
+import { Refusal, signedOut } from '../http/Refusal.js';
 import { utcOffsetIn } from '../localTime.js';
+import { checkGovernorate } from '../organizations/checkGovernorate.js';
 
 export const createUser = async (db, user) => {
   const created = await queryOne(
@@ -41,9 +42,8 @@ export const toUser = ({ timeZone, organization, ...user }, now) => ({
   organization: { ...organization, utcOffsetMinutes: utcOffsetIn(timeZone, now) },
 });
 
-// Named, so that each connection plans it once: every refresh runs it.
-const READ_USER = {
-  name: 'read-user',
+const SELECT_USER = {
+  name: 'read user',
   text: `
     SELECT ${USER_COLUMNS},
       EXISTS (
@@ -54,19 +54,14 @@ const READ_USER = {
 };
 
 export const readUser = async (db, userId, now) => {
-  const row = await queryOne(db, READ_USER, [userId, now]);
+  const row = await queryOne(db, SELECT_USER, [userId, now]);
   if (!row) throw signedOut();
   return toUser(row, now);
 };
 
 export const changeUser = async ({ user, body }, { pool, clock }) => {
   const { name, governorateId, locale, busAlertMinutes } = body;
-  if (governorateId) {
-    const known = await queryOne(pool, 'SELECT id FROM governorates WHERE id = $1', [
-      governorateId,
-    ]);
-    if (!known) throw notFound('governorate');
-  }
+  if (governorateId) await checkGovernorate(pool, governorateId);
 
   await pool.query(
     `UPDATE users SET

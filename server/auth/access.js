@@ -3,9 +3,8 @@ import { forbidden, signedOut } from '../http/Refusal.js';
 
 export const anyone = ({ address }) => ({ address });
 
-// Named, so that each connection plans it once.
-const READ_CALLER = {
-  name: 'read-caller',
+const SELECT_CALLER = {
+  name: 'read caller',
   text: `
     SELECT users.id, users.name, role, org_id, locale, time_zone
     FROM sessions
@@ -17,7 +16,7 @@ const READ_CALLER = {
 // The session and the role are read on every call, so a change to either applies at once.
 export const signedIn = async ({ token }, { pool, tokens }) => {
   const { sessionId } = await tokens.verify('access', token);
-  const user = await queryOne(pool, READ_CALLER, [sessionId]);
+  const user = await queryOne(pool, SELECT_CALLER, [sessionId]);
   if (!user) throw signedOut();
   return { user, sessionId };
 };

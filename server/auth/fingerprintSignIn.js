@@ -1,14 +1,15 @@
-import { after, UNUSED_LIFE } from './lifetimes.js';
+import { UNUSED_LIFE } from './lifetimes.js';
 import { firstRefreshToken, hashFamily } from './refreshTokens.js';
 import { hashSecret } from './secrets.js';
 import { signAccessToken } from './sessions.js';
+import { after } from '../../domain/time.js';
 import { toUser, USER_COLUMNS } from '../account/users.js';
 import { queryOne } from '../database/query.js';
 import { Refusal } from '../http/Refusal.js';
 
 // One statement, because everyone unlocks the app in the same few minutes of the morning.
 const START_SESSION = {
-  name: 'start-fingerprint-session',
+  name: 'start fingerprint session',
   text: `
     WITH used AS (
       UPDATE fingerprints SET last_used_at = $4, expires_at = $5

@@ -7,7 +7,3 @@ export const UNUSED_LIFE = 180 * DAY;
 
 /** A session that its phone has left behind may still be sharing a trip, and this outlasts one. */
 export const LEFT_BEHIND_LIFE = DAY;
-
-export const after = (instant, milliseconds) => new Date(instant.getTime() + milliseconds);
-
-export const before = (instant, milliseconds) => after(instant, -milliseconds);

@@ -1,8 +1,9 @@
-import { after, UNUSED_LIFE } from './lifetimes.js';
+import { UNUSED_LIFE } from './lifetimes.js';
 import { hashPassword, tryPassword } from './passwords.js';
 import { firstRefreshToken, hashFamily } from './refreshTokens.js';
 import { hashSecret } from './secrets.js';
 import { sessionReply } from './sessions.js';
+import { after } from '../../domain/time.js';
 import { createUser } from '../account/users.js';
 import { queryOne } from '../database/query.js';
 import { notFound, Refusal } from '../http/Refusal.js';

@@ -1,6 +1,7 @@
-import { ACCESS_TOKEN_LIFE, after, UNUSED_LIFE } from './lifetimes.js';
+import { ACCESS_TOKEN_LIFE, UNUSED_LIFE } from './lifetimes.js';
 import { hashFamily, successorOf } from './refreshTokens.js';
 import { hashSecret } from './secrets.js';
+import { after } from '../../domain/time.js';
 import { readUser } from '../account/users.js';
 import { queryAll, queryOne } from '../database/query.js';
 import { signedOut } from '../http/Refusal.js';

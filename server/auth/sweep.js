@@ -1,6 +1,6 @@
-import { before, LEFT_BEHIND_LIFE } from './lifetimes.js';
+import { LEFT_BEHIND_LIFE } from './lifetimes.js';
 import { closeSockets } from './sessions.js';
-import { DAY } from '../../domain/time.js';
+import { before, DAY } from '../../domain/time.js';
 import { queryAll } from '../database/query.js';
 
 export const MAX_SESSIONS_PER_FINGERPRINT = 50;
@@ -21,7 +21,7 @@ export const endSessionsLeftBehind = async ({ pool, clock, io }) => {
   closeSockets(io, ended);
 };
 
-export const deleteWhatLapsed = async ({ pool, clock, io }) => {
+export const deleteLapsedSignIns = async ({ pool, clock, io }) => {
   const now = clock.now();
   const ended = await queryAll(pool, 'DELETE FROM sessions WHERE expires_at <= $1 RETURNING id', [
     now,

@@ -1,6 +1,9 @@
 const toCamelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-/** The rows of a query, with camelCase keys. `db` is the pool or a transaction. */
+/**
+ * The rows of a query, with camelCase keys. `db` is the pool or a transaction. The busiest
+ * statements are `{ name, text }`, which each connection plans only once.
+ */
 export const queryAll = async (db, statement, values) => {
   const { rows, fields } = await db.query(statement, values);
   const columns = fields.map(({ name }) => ({ name, key: toCamelCase(name) }));

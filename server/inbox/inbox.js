@@ -1,11 +1,12 @@
 import { INBOX_ITEM_COLUMNS } from './inboxItem.js';
+import { before, DAY } from '../../domain/time.js';
 import { queryAll, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';
-import { PAGE_QUERY_LIMIT, wholeList } from '../http/lists.js';
-import { pageBySerial } from '../http/pageBySerial.js';
+import { PAGE_QUERY_LIMIT, pageBySerial, wholeList } from '../http/lists.js';
 
 // The phone shows each of these as a notification.
 const MAX_ANNOUNCED = 20;
+const ITEM_LIFE = 90 * DAY;
 
 export const listInbox = async ({ user, query }, { pool }) => {
   const items = await queryAll(
@@ -45,4 +46,9 @@ export const markRead = async ({ user, body }, { pool, clock }) => {
     'UPDATE inbox_items SET read_at = $3 WHERE user_id = $1 AND serial <= $2 AND read_at IS NULL',
     [user.id, newest.serial, clock.now()]
   );
+};
+
+export const deleteOldItems = async ({ pool, clock }) => {
+  const oldest = before(clock.now(), ITEM_LIFE);
+  await pool.query('DELETE FROM inbox_items WHERE created_at < $1', [oldest]);
 };

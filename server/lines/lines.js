@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { checkUnused, editLine } from './editLine.js';
+import { checkUnused } from './checkUnused.js';
 import { readLine } from './readLines.js';
 import { settleRoles } from './supervisors.js';
+import { withLockedLine } from './withLockedLine.js';
 import { MAX_LINE_NUMBER } from '../../domain/limits.js';
 import { LINE_COLORS } from '../../domain/lineColors.js';
 import { lockUsers } from '../database/lockUsers.js';
 import { inTransaction, queryOne } from '../database/query.js';
-import { notFound } from '../http/Refusal.js';
+import { checkGovernorate } from '../organizations/checkGovernorate.js';
 
 const COLORS = Object.values(LINE_COLORS);
-
-const checkGovernorate = async (db, governorateId) => {
-  const found = await queryOne(db, 'SELECT id FROM governorates WHERE id = $1', [governorateId]);
-  if (!found) throw notFound('governorate');
-};
 
 const takeNextNumber = async (db, orgId) => {
   await db.query('SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE', [orgId]);
@@ -42,7 +38,7 @@ export const addLine = ({ user, body }, { pool }) =>
   });
 
 export const changeLine = ({ user, params, body }, services) =>
-  editLine(user, params.id, services, async (db) => {
+  withLockedLine(user, params.id, services, async (db) => {
     const { governorateId, name, direction, number, color, active } = body;
     if (governorateId) await checkGovernorate(db, governorateId);
     await db.query(
@@ -57,7 +53,7 @@ export const changeLine = ({ user, params, body }, services) =>
   });
 
 export const deleteLine = ({ user, params }, services) =>
-  editLine(user, params.id, services, async (db) => {
+  withLockedLine(user, params.id, services, async (db) => {
     const line = await readLine(db, user, params.id);
     const uses = await queryOne(
       db,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { checkUnused } from './editLine.js';
+import { checkUnused } from './checkUnused.js';
 import { lockLine } from './lineAccess.js';
 import { inTransaction, queryAll, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';

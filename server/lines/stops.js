@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { checkUnused, editLine } from './editLine.js';
+import { checkUnused } from './checkUnused.js';
+import { withLockedLine } from './withLockedLine.js';
 import { MAX_STOPS_PER_LINE } from '../../domain/limits.js';
 import { queryAll, queryOne } from '../database/query.js';
 import { invalidInput, notFound, Refusal } from '../http/Refusal.js';
@@ -45,7 +46,7 @@ const checkPickupsComeFirst = async (db, lineId, today) => {
 };
 
 export const addStop = ({ user, params, body }, services) =>
-  editLine(user, params.id, services, async (db) => {
+  withLockedLine(user, params.id, services, async (db) => {
     const { id = randomUUID(), name, lat, lng, scheduledOffsetMin } = body;
     const stops = await readStops(db, params.id);
     const sentBefore = stops.find((stop) => stop.id === id);
@@ -69,7 +70,7 @@ export const addStop = ({ user, params, body }, services) =>
 
 export const changeStop = async ({ user, params, body }, services) => {
   const { lineId } = await readStop(services.pool, user, params.id);
-  return editLine(user, lineId, services, async (db) => {
+  return withLockedLine(user, lineId, services, async (db) => {
     await db.query(
       `UPDATE stops SET
          name = coalesce($2, name), lat = coalesce($3, lat), lng = coalesce($4, lng),
@@ -83,7 +84,7 @@ export const changeStop = async ({ user, params, body }, services) => {
 };
 
 export const reorderStops = ({ user, params, body: { stopIds } }, services) =>
-  editLine(user, params.id, services, async (db) => {
+  withLockedLine(user, params.id, services, async (db) => {
     const stops = await readStops(db, params.id);
     const namesEachOnce =
       stopIds.length === stops.length && stops.every((stop) => stopIds.includes(stop.id));
@@ -101,7 +102,7 @@ export const reorderStops = ({ user, params, body: { stopIds } }, services) =>
 
 export const deleteStop = async ({ user, params }, services) => {
   const { lineId } = await readStop(services.pool, user, params.id);
-  await editLine(user, lineId, services, async (db) => {
+  await withLockedLine(user, lineId, services, async (db) => {
     const stop = await readStop(db, user, params.id);
     // Riders who follow a running trip still need the name of each of its stops.
     const uses = await queryOne(

@@ -29,5 +29,5 @@ CREATE TABLE users (
   deletion_requested_at timestamptz,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON users (org_id, role);
+CREATE INDEX ON users (org_id) WHERE role = 'admin';
 CREATE INDEX ON users (org_id) WHERE deletion_requested_at IS NOT NULL;

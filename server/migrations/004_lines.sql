@@ -43,7 +43,6 @@ CREATE VIEW line_staff AS
   SELECT line_id, user_id FROM line_supervisors
   UNION
   SELECT lines.id, users.id FROM lines JOIN users USING (org_id) WHERE role = 'admin';
-CREATE INDEX ON users (org_id) WHERE role = 'admin';
 
 -- What other records carry of their line.
 CREATE VIEW line_badges AS

@@ -1,7 +1,6 @@
 import { createUser } from '../account/users.js';
 import { hashPassword } from '../auth/passwords.js';
 import { inTransaction, queryOne } from '../database/query.js';
-import { invalidInput } from '../http/Refusal.js';
 
 export const createOrganization = async ({ name, type, timeZone, admin }, { pool, clock }) => {
   const passwordHash = await hashPassword(admin.password);
@@ -14,7 +13,7 @@ export const createOrganization = async ({ name, type, timeZone, admin }, { pool
        RETURNING id, name, type`,
       [name, type, timeZone]
     );
-    if (!organization) throw invalidInput({ name: 'taken' });
+    if (!organization) throw new Error(`There is already an organization named ${name}.`);
 
     await createUser(db, {
       orgId: organization.id,

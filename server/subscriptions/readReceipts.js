@@ -1,7 +1,6 @@
 import { queryAll, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';
-import { PAGE_QUERY_LIMIT } from '../http/lists.js';
-import { pageBySerial } from '../http/pageBySerial.js';
+import { PAGE_QUERY_LIMIT, pageBySerial } from '../http/lists.js';
 import { checkRunsLine } from '../lines/lineAccess.js';
 
 export const RECEIPT_COLUMNS = `

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { busNearAlert } from './alerts.js';
 import { isStale, STALE_AFTER } from '../../domain/position.js';
 import { BUS_ALERT_MINUTES } from '../../domain/schemas/account.js';
-import { MINUTE, timeAt } from '../../domain/time.js';
+import { after, MINUTE, timeAt } from '../../domain/time.js';
 import { inTransaction, queryAll } from '../database/query.js';
 
 const MAX_WARNINGS_KEPT = 20_000;
@@ -48,7 +48,7 @@ export const createBusAlerts = ({ pool, clock, pushGateway }) => {
         kind: 'bus_near',
         data: { lineId: trip.lineId, tripId: trip.id },
         onceKey: trip.id,
-        expiresAt: new Date(now.getTime() + Math.min(minutes * MINUTE, STALE_AFTER)),
+        expiresAt: after(now, Math.min(minutes * MINUTE, STALE_AFTER)),
       })
     );
   };

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { HISTORY_TRIPS, learnRoad } from './arrivals/learnRoad.js';
 import { summariseTrip } from './arrivals/summariseTrip.js';
-import { DAY, MINUTE } from '../../domain/time.js';
+import { before, DAY, MINUTE } from '../../domain/time.js';
 import { queryAll } from '../database/query.js';
 import { routeOf } from '../trips/tripRecords.js';
 
@@ -50,8 +50,8 @@ export const createRoadMemory = (pool) => {
   return (trip) => roads.fetch(`${trip.id} ${trip.departAt}`, { context: trip });
 };
 
-export const forgetOldTrails = async ({ pool, clock }) => {
-  const oldest = new Date(clock.now().getTime() - TRAIL_LIFE);
+export const deleteOldTrails = async ({ pool, clock }) => {
+  const oldest = before(clock.now(), TRAIL_LIFE);
   await pool.query('DELETE FROM trip_fixes WHERE taken_at <= $1', [oldest]);
   await pool.query('DELETE FROM trip_summaries WHERE ended_at <= $1', [oldest]);
 };

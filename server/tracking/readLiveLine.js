@@ -6,26 +6,28 @@ import { readRouteStops } from '../trips/readTrips.js';
 import { toTrip, TRIP_COLUMNS, TRIP_TABLES } from '../trips/tripRecords.js';
 import { datesOfToday, isOfToday } from '../trips/tripTimes.js';
 
-const SELECT_CURRENT_TRIPS = `
-  SELECT ${TRIP_COLUMNS} FROM ${TRIP_TABLES}
-  WHERE trips.id IN (
-    SELECT id FROM trips WHERE line_id = $1 AND date BETWEEN $2 AND $3
-    UNION ALL
-    SELECT id FROM trips WHERE line_id = $1 AND status = 'running'
-    UNION ALL
-    (SELECT id FROM trips WHERE line_id = $1 AND date > $3 AND status = 'scheduled'
-     ORDER BY date, depart_at LIMIT 1)
-  )
-  ORDER BY date, depart_at`;
+const SELECT_CURRENT_TRIPS = {
+  name: 'read current trips',
+  text: `
+    SELECT ${TRIP_COLUMNS} FROM ${TRIP_TABLES}
+    WHERE trips.id IN (
+      SELECT id FROM trips WHERE line_id = $1 AND date BETWEEN $2 AND $3
+      UNION ALL
+      SELECT id FROM trips WHERE line_id = $1 AND status = 'running'
+      UNION ALL
+      (SELECT id FROM trips WHERE line_id = $1 AND date > $3 AND status = 'scheduled'
+       ORDER BY date, depart_at LIMIT 1)
+    )
+    ORDER BY date, depart_at`,
+};
 
 /** `{ serverTime, trips, nextTrip }` for a line of the user's organization. */
 export const readLiveLine = async (user, lineId, services) => {
   const { pool, clock } = services;
   const now = clock.now();
   const today = dateIn(user.timeZone, now);
-  const statement = { name: 'read current trips', text: SELECT_CURRENT_TRIPS };
   const [rows, stops] = await Promise.all([
-    queryAll(pool, statement, [lineId, datesOfToday(user.timeZone, now).first, today]),
+    queryAll(pool, SELECT_CURRENT_TRIPS, [lineId, datesOfToday(user.timeZone, now).first, today]),
     readRouteStops(pool, lineId),
     checkLineIsVisible(pool, user, lineId),
   ]);

@@ -1,8 +1,8 @@
 import { alertTripCancelled } from './alerts.js';
-import { changeTrip } from './changeTrip.js';
-import { holdTrip } from './readTrips.js';
+import { lockTrip } from './readTrips.js';
 import { tripNotStarted, tripOver } from './refusals.js';
 import { staffTripRecord } from './tripRecords.js';
+import { withLockedTrip } from './withLockedTrip.js';
 import { inTransaction, queryAll } from '../database/query.js';
 import { announceTrip } from '../tracking/announceTrip.js';
 import { learnFromTrip } from '../tracking/history.js';
@@ -18,11 +18,11 @@ const markEnded = async (db, trip, now) => {
     [trip.id]
   );
   if (rowCount > 0) await learnFromTrip(db, trip, now);
-  return holdTrip(db, trip.id, now);
+  return lockTrip(db, trip.id, now);
 };
 
 export const endTrip = async (call, services) => {
-  const ended = await changeTrip(call, services, (db, trip) => {
+  const ended = await withLockedTrip(call, services, (db, trip) => {
     if (trip.status === 'scheduled') throw tripNotStarted();
     if (trip.status === 'cancelled') throw tripOver();
     return markEnded(db, trip, services.clock.now());
@@ -32,7 +32,7 @@ export const endTrip = async (call, services) => {
 };
 
 export const cancelTrip = async (call, services) => {
-  const cancelled = await changeTrip(call, services, async (db, trip) => {
+  const cancelled = await withLockedTrip(call, services, async (db, trip) => {
     if (trip.status === 'ended') throw tripOver();
     if (trip.status === 'cancelled') return trip;
 
@@ -42,7 +42,7 @@ export const cancelTrip = async (call, services) => {
       [trip.id, cancelReason]
     );
     await alertTripCancelled(db, { ...trip, cancelReason }, services);
-    return holdTrip(db, trip.id, services.clock.now());
+    return lockTrip(db, trip.id, services.clock.now());
   });
   await announceTrip(cancelled, services);
   return staffTripRecord(cancelled);
@@ -57,7 +57,7 @@ export const endForgottenTrips = async (services) => {
     [now]
   );
   for (const { id } of forgotten) {
-    const end = async (db) => markEnded(db, await holdTrip(db, id, now), now);
+    const end = async (db) => markEnded(db, await lockTrip(db, id, now), now);
     await announceTrip(await inTransaction(pool, end), services);
   }
 };

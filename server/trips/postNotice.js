@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { alertNotice } from './alerts.js';
-import { holdTrip } from './readTrips.js';
+import { lockTrip } from './readTrips.js';
 import { tripExists, tripOver } from './refusals.js';
 import { isOver, toTrip } from './tripRecords.js';
 import { dateOfNewTime, latestEnd } from './tripTimes.js';
@@ -9,7 +9,6 @@ import { inTransaction, queryOne } from '../database/query.js';
 import { notFound } from '../http/Refusal.js';
 import { checkRunsLine, lockLine } from '../lines/lineAccess.js';
 import { dateIn } from '../localTime.js';
-import { announceLineChange } from '../tracking/announceLineChange.js';
 import { announceTrip } from '../tracking/announceTrip.js';
 
 const moveTrip = async (db, trip, newTime, now) => {
@@ -29,7 +28,7 @@ const moveTrip = async (db, trip, newTime, now) => {
      WHERE id = $1`,
     [trip.id, moved.date, newTime, trip.status === 'running' ? latestEnd(moved, now) : null]
   );
-  return holdTrip(db, trip.id, now);
+  return lockTrip(db, trip.id, now);
 };
 
 const saveNotice = async (db, { user, body }, now) => {
@@ -58,7 +57,7 @@ const deliverNotice = async (db, call, services) => {
   const now = services.clock.now();
   await checkRunsLine(db, user, body.lineId);
   await lockLine(db, user, body.lineId);
-  const trip = body.tripId ? await holdTrip(db, body.tripId, now) : null;
+  const trip = body.tripId ? await lockTrip(db, body.tripId, now) : null;
   if (trip && trip.lineId !== body.lineId) throw notFound('trip');
 
   const { notice, lineName, isNew } = await saveNotice(db, call, now);
@@ -76,7 +75,7 @@ export const postNotice = async (call, services) => {
   if (movedTrip) {
     await announceTrip(movedTrip, services);
     // The trip may now be on another day, or in another place among the line's trips.
-    announceLineChange(movedTrip.lineId, services);
+    services.liveFeed.lineChanged(movedTrip.lineId);
   }
   return notice;
 };

@@ -9,7 +9,7 @@ const SELECT_STAFF_TRIPS = `
   FROM ${TRIP_TABLES} JOIN line_badges USING (line_id)`;
 
 /** Reads a trip and holds it for the transaction. Its passes can be scanned meanwhile. */
-export const holdTrip = async (db, tripId, now) => {
+export const lockTrip = async (db, tripId, now) => {
   const row = await queryOne(
     db,
     `${SELECT_STAFF_TRIPS} WHERE trips.id = $1 FOR NO KEY UPDATE OF trips`,

@@ -2,7 +2,7 @@ import { cancelTrip, endTrip } from './finishTrip.js';
 import { postNotice } from './postNotice.js';
 import { readTodaysTrips } from './readTrips.js';
 import { startTrip } from './startTrip.js';
-import { addTrips, deleteTrips, editTrip, listTimetable } from './timetable.js';
+import { addTrips, changeTrip, deleteTrips, listTimetable } from './timetable.js';
 import { staffTripRecord } from './tripRecords.js';
 import { tripChangeSchema, tripsSchema } from '../../domain/schemas/admin.js';
 import {
@@ -34,7 +34,7 @@ export const tripRoutes = [
     handle: listTimetable,
   },
   { route: 'POST /admin/lines/:id/trips', access: admin, body: tripsSchema, handle: addTrips },
-  { route: 'PATCH /admin/trips/:id', access: admin, body: tripChangeSchema, handle: editTrip },
+  { route: 'PATCH /admin/trips/:id', access: admin, body: tripChangeSchema, handle: changeTrip },
   {
     route: 'DELETE /admin/trips/:id',
     access: admin,

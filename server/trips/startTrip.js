@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { alertTripStarted } from './alerts.js';
-import { changeTrip } from './changeTrip.js';
-import { holdTrip, readRouteStops } from './readTrips.js';
+import { lockTrip, readRouteStops } from './readTrips.js';
 import { lineHasNoStops, tripNotToday, tripOver } from './refusals.js';
 import { isOver, staffTripRecord } from './tripRecords.js';
 import { isOfToday, latestEnd } from './tripTimes.js';
+import { withLockedTrip } from './withLockedTrip.js';
 import { announceTrip } from '../tracking/announceTrip.js';
 import { NO_PROGRESS } from '../tracking/progress/applyFix.js';
 import { signSharingToken } from '../tracking/sharing.js';
@@ -32,7 +32,7 @@ export const startTrip = async (call, services) => {
   const { user, sessionId } = call;
   const sharingId = randomUUID();
 
-  const started = await changeTrip(call, services, async (db, trip) => {
+  const started = await withLockedTrip(call, services, async (db, trip) => {
     if (isOver(trip)) throw tripOver();
     if (trip.status === 'scheduled') await setOff(db, trip, services);
     await db.query(
@@ -41,7 +41,7 @@ export const startTrip = async (call, services) => {
        WHERE id = $1`,
       [trip.id, user.id, sharingId]
     );
-    return holdTrip(db, trip.id, services.clock.now());
+    return lockTrip(db, trip.id, services.clock.now());
   });
   await announceTrip(started, services);
 

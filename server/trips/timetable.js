@@ -1,13 +1,12 @@
-import { changeTrip } from './changeTrip.js';
-import { holdTrip } from './readTrips.js';
+import { lockTrip } from './readTrips.js';
 import { datePassed, tripExists, tripOver, tripStarted } from './refusals.js';
 import { toTrip, TRIP_COLUMNS, TRIP_TABLES, tripRecord } from './tripRecords.js';
+import { withLockedTrip } from './withLockedTrip.js';
 import { addDaysTo, daysBetween } from '../../domain/time.js';
 import { inTransaction, queryAll, queryOne } from '../database/query.js';
 import { PAGE_QUERY_LIMIT, pageOf, wholeList } from '../http/lists.js';
 import { checkLineIsVisible, lockLine } from '../lines/lineAccess.js';
 import { dateIn } from '../localTime.js';
-import { announceLineChange } from '../tracking/announceLineChange.js';
 
 const datesOf = ({ date, repeat }) => {
   if (!repeat) return [date];
@@ -47,13 +46,13 @@ export const addTrips = async ({ user, params, body }, services) => {
       [params.id, datesOf(body), body.departAt, user.timeZone]
     );
   });
-  announceLineChange(params.id, services);
+  services.liveFeed.lineChanged(params.id);
   return wholeList(toRecords(rows, now));
 };
 
-export const editTrip = async (call, services) => {
+export const changeTrip = async (call, services) => {
   const now = services.clock.now();
-  const edited = await changeTrip(call, services, async (db, trip) => {
+  const changed = await withLockedTrip(call, services, async (db, trip) => {
     const { date = trip.date, departAt = trip.departAt } = call.body;
     if (trip.startedAt) throw tripStarted();
     if (trip.status === 'cancelled') throw tripOver();
@@ -72,14 +71,14 @@ export const editTrip = async (call, services) => {
        WHERE id = $1`,
       [trip.id, date, departAt]
     );
-    return holdTrip(db, trip.id, now);
+    return lockTrip(db, trip.id, now);
   });
-  announceLineChange(edited.lineId, services);
-  return tripRecord(edited);
+  services.liveFeed.lineChanged(changed.lineId);
+  return tripRecord(changed);
 };
 
 export const deleteTrips = async (call, services) => {
-  const lineId = await changeTrip(call, services, async (db, trip) => {
+  const lineId = await withLockedTrip(call, services, async (db, trip) => {
     if (trip.startedAt) throw tripStarted();
     if (call.query.andLater) {
       await db.query(
@@ -92,5 +91,5 @@ export const deleteTrips = async (call, services) => {
     await db.query('DELETE FROM trips WHERE id = $1', [trip.id]);
     return trip.lineId;
   });
-  announceLineChange(lineId, services);
+  services.liveFeed.lineChanged(lineId);
 };

@@ -1,4 +1,4 @@
-import { addDaysTo, HOUR, MINUTE } from '../../domain/time.js';
+import { addDaysTo, after, before, HOUR, MINUTE } from '../../domain/time.js';
 import { dateIn, instantIn } from '../localTime.js';
 
 const MIDNIGHT_OVERLAP = 2 * HOUR;
@@ -14,8 +14,8 @@ export const isOfToday = (trip, now) =>
 
 /** The dates between which today's trips lie, but for those still running. */
 export const datesOfToday = (timeZone, now) => ({
-  first: dateIn(timeZone, new Date(now.getTime() - MIDNIGHT_OVERLAP)),
-  last: dateIn(timeZone, new Date(now.getTime() + MIDNIGHT_OVERLAP)),
+  first: dateIn(timeZone, before(now, MIDNIGHT_OVERLAP)),
+  last: dateIn(timeZone, after(now, MIDNIGHT_OVERLAP)),
 });
 
 /** When a trip that is running now counts as forgotten. */

@@ -1,6 +1,5 @@
-import { addDaysTo, MINUTE, SECOND } from '../../../domain/time.js';
+import { addDaysTo, after, MINUTE, SECOND } from '../../../domain/time.js';
 import { dateIn, instantIn } from '../../localTime.js';
-import { after } from '../lifetimes.js';
 
 const CODE_LIFE = 10 * MINUTE;
 const TRIES_PER_CODE = 5;

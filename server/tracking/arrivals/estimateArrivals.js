@@ -33,7 +33,7 @@ const secondsToDrive = ({ route, progress, road }, index) => {
   if (index > reachedCount) return learned?.seconds ?? timetabled;
   if (!learned) return timetabled * (1 - shareAlong(from, to, position));
   const legBeganAt = index === 1 ? Math.max(reachedAt, dueToLeaveAt(route)) : reachedAt;
-  return secondsLeftOnLeg(learned, position, (position.at - legBeganAt) / 1000);
+  return secondsLeftOnLeg(learned, position, (position.at - legBeganAt) / SECOND);
 };
 
 const leanEarly = (seconds) => {

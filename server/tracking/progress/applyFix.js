@@ -44,8 +44,9 @@ const moveBus = (progress, fix, route) => {
 /** A trip's progress after one more fix. The fix was accepted if `position.at` changed. */
 export const applyFix = (progress, fix, route) => {
   if (!isUsable(fix, progress)) return progress;
-  if (!progress.position || couldDrive(progress.position, fix))
+  if (!progress.position || couldDrive(progress.position, fix)) {
     return moveBus(progress, fix, route);
+  }
 
   const doubt = addDoubt(progress.doubt, positionOf(fix));
   if (!isConvincing(doubt)) return { ...progress, doubt };

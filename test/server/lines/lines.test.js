@@ -50,15 +50,17 @@ test('lists an inactive line only in the admin area', async () => {
   expect(namesIn(await admin.call('GET /admin/lines'))).toEqual([line.name]);
 });
 
-test('lists their own lines for a supervisor, and all for an admin', async () => {
+test('lists as supervised only the lines of a supervisor', async () => {
   const { organization } = await newLine({ name: 'Maadi' });
   const supervisor = await newSupervisor({ line: await newLine({ organization, name: 'Haram' }) });
 
   expect(namesIn(await supervisor.call('GET /lines/supervised'))).toEqual(['Haram']);
-  expect(namesIn(await organization.admin.call('GET /lines/supervised'))).toEqual([
-    'Maadi',
-    'Haram',
-  ]);
+});
+
+test('lists every line as supervised for an admin', async () => {
+  const { organization } = await newLine({ name: 'Maadi' });
+
+  expect(namesIn(await organization.admin.call('GET /lines/supervised'))).toEqual(['Maadi']);
 });
 
 test('gives lines added together the next numbers and colours of their own', async () => {

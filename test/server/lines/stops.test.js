@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_STOPS_PER_LINE } from '../../../domain/limits.js';
 import { newLine } from '../../support/lines.js';
+import { inParallel } from '../../support/parallel.js';
 import { setUpServer } from '../../support/server.js';
 import { attemptUpload, subscribedRider, unpaidRider } from '../../support/subscriptions.js';
 import { runningTrip } from '../../support/trips.js';
@@ -45,9 +46,7 @@ test('refuses a new stop that is due before the last', async () => {
 });
 
 test('refuses the stops past the limit', async () => {
-  const replies = await Promise.all(
-    Array.from({ length: MAX_STOPS_PER_LINE }, () => addStop(STOP_E))
-  );
+  const replies = await inParallel(MAX_STOPS_PER_LINE, () => addStop(STOP_E));
 
   const refused = replies.filter(({ body }) => body.code === 'too_many_stops');
   expect(refused).toHaveLength(line.stops.length);

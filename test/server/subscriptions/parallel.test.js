@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { newLine } from '../../support/lines.js';
+import { inParallel } from '../../support/parallel.js';
 import { newRider } from '../../support/people.js';
 import { setUpServer } from '../../support/server.js';
 import {
@@ -16,7 +17,7 @@ setUpServer();
 const ONE_ACCEPTED = [200, ...Array(49).fill(409)];
 
 const statusesOfFifty = async (attempt) => {
-  const replies = await Promise.all(Array.from({ length: 50 }, attempt));
+  const replies = await inParallel(50, attempt);
   return replies.map((reply) => reply.status).sort();
 };
 
