@@ -4,14 +4,20 @@ import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
 import { useIsOffline } from '../state/connection';
 
-/** A button for a change on the server that can't be undone. Other props go to its dialog. */
-const AskFirstButton = ({ label, kind = 'danger', confirmLabel = label, ...dialogProps }) => {
-  const isOffline = useIsOffline();
+/** A button that asks before it acts. Other props go to its dialog. */
+const AskFirstButton = ({ label, icon, kind = 'danger', confirmLabel = label, ...dialogProps }) => {
+  const needsSignal = useIsOffline() && !dialogProps.worksOffline;
   const [isAsking, setIsAsking] = useState(false);
 
   return (
     <>
-      <Button kind={kind} label={label} disabled={isOffline} onPress={() => setIsAsking(true)} />
+      <Button
+        kind={kind}
+        icon={icon}
+        label={label}
+        disabled={needsSignal}
+        onPress={() => setIsAsking(true)}
+      />
       {isAsking && (
         <ConfirmDialog
           kind="danger"

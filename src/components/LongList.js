@@ -13,7 +13,7 @@ const FOLLOW_NEW_ROWS = { disabled: true };
  * Rows on one white panel, of which only the visible are drawn. It scrolls itself and pulls to
  * refresh. Given a `pagedQuery`, it reads the next page near its end.
  */
-const LongList = ({ items, renderRow, keyOf = idOf, header, empty, pagedQuery }) => {
+const LongList = ({ items, renderRow, header, empty, pagedQuery }) => {
   const pullToRefresh = usePullToRefresh();
 
   const readNextPage = () => {
@@ -29,7 +29,7 @@ const LongList = ({ items, renderRow, keyOf = idOf, header, empty, pagedQuery })
   return (
     <FlashList
       data={items}
-      keyExtractor={keyOf}
+      keyExtractor={idOf}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

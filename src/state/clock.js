@@ -4,7 +4,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { isForegroundAtom } from './foreground';
 import { savedForPhone } from './saved';
 import { showErrorAtom } from './toast';
-import { SECOND } from '../../domain/time';
+import { useUser } from './user';
+import { dateAt, MINUTE, SECOND } from '../../domain/time';
 
 const clockOffsetAtom = savedForPhone('clockOffset', 0);
 
@@ -38,3 +39,6 @@ export const useNow = (interval = SECOND) => {
 
   return useSyncExternalStore(subscribe, phoneSecond) + offset;
 };
+
+/** The organization's date. */
+export const useToday = () => dateAt(useNow(MINUTE), useUser().organization.utcOffsetMinutes);

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { languageAtom } from './language';
 import { useList } from './queries';
+import { useUser } from './user';
 
 /** Each governorate gains a `name` in the app's language, and they are sorted by it. */
 export const useGovernorates = () => {
@@ -15,4 +16,9 @@ export const useGovernorates = () => {
     [language]
   );
   return useList('/governorates', { select });
+};
+
+export const useOwnGovernorate = () => {
+  const { governorateId } = useUser();
+  return useGovernorates().data?.find(({ id }) => id === governorateId);
 };

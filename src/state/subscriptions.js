@@ -1,9 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useNow } from './clock';
 import { useList } from './queries';
-import { useUser } from './user';
-import { dateAt, MINUTE } from '../../domain/time';
 
 const PATH = '/subscriptions';
 
@@ -31,6 +28,3 @@ export const useListReceipt = () => {
     queryClient.setQueryData([PATH], (list) => ({ ...list, items: list.items.map(withReceipt) }));
   };
 };
-
-/** The organization's date, by which a subscription is judged. */
-export const useToday = () => dateAt(useNow(MINUTE), useUser().organization.utcOffsetMinutes);

@@ -3,7 +3,7 @@ import Button from '../Button';
 import ErrorNote from '../ErrorNote';
 
 /** A form's button, under the reason that its last try failed. */
-const Submit = ({ form, disabled, ...props }) => {
+const Submit = ({ form, ...props }) => {
   const isOffline = useIsOffline();
 
   return (
@@ -11,7 +11,7 @@ const Submit = ({ form, disabled, ...props }) => {
       <ErrorNote error={form.failure} />
       <Button
         isBusy={form.formState.isSubmitting}
-        disabled={disabled || isOffline}
+        disabled={isOffline}
         onPress={form.submit}
         {...props}
       />

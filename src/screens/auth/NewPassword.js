@@ -4,10 +4,8 @@ import { Text } from 'react-native-paper';
 
 import { resetCompleteSchema } from '../../../domain/schemas/auth';
 import Button from '../../components/Button';
-import Screen from '../../components/Screen';
-import LeaveGuard from '../../components/form/LeaveGuard';
+import FormScreen from '../../components/form/FormScreen';
 import PasswordField from '../../components/form/PasswordField';
-import Submit from '../../components/form/Submit';
 import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { completeResetAtom } from '../../state/signIn/password';
@@ -27,10 +25,7 @@ const NewPassword = ({ navigation, route }) => {
   });
 
   return (
-    <Screen
-      title={t('auth.choosePassword')}
-      footer={<Submit form={form} label={t('auth.savePassword')} />}>
-      <LeaveGuard form={form} />
+    <FormScreen form={form} title={t('auth.choosePassword')} submitLabel={t('auth.savePassword')}>
       <Text variant="bodyLarge">{t('auth.choosePasswordIntro')}</Text>
       <PasswordField
         form={form}
@@ -43,7 +38,7 @@ const NewPassword = ({ navigation, route }) => {
       {form.failure?.code === 'reset_expired' && (
         <Button kind="secondary" label={t('auth.requestNewCode')} onPress={closeScreen} />
       )}
-    </Screen>
+    </FormScreen>
   );
 };
 

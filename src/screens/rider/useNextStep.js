@@ -1,6 +1,6 @@
+import { useToday } from '../../state/clock';
 import { useDraft } from '../../state/drafts/drafts';
 import { nextStepOf } from '../../state/subscriptionRules';
-import { useToday } from '../../state/subscriptions';
 
 export const useNextStep = (subscription) => {
   const today = useToday();

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { passwordChangeSchema } from '../../../domain/schemas/account';
 import Note from '../../components/Note';
-import Screen from '../../components/Screen';
-import LeaveGuard from '../../components/form/LeaveGuard';
+import FormScreen from '../../components/form/FormScreen';
 import PasswordField from '../../components/form/PasswordField';
-import Submit from '../../components/form/Submit';
 import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useWrite } from '../../state/api';
@@ -27,10 +25,10 @@ const ChangePassword = () => {
   });
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={t('settings.changePassword')}
-      footer={<Submit form={form} label={t('auth.savePassword')} />}>
-      <LeaveGuard form={form} />
+      submitLabel={t('auth.savePassword')}>
       <PasswordField
         form={form}
         name="currentPassword"
@@ -48,7 +46,7 @@ const ChangePassword = () => {
         onSubmitEditing={form.submit}
       />
       <Note text={t('settings.changePasswordNote')} />
-    </Screen>
+    </FormScreen>
   );
 };
 

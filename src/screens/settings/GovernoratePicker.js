@@ -8,10 +8,10 @@ import { search } from '../../../domain/search';
 import ActionButton from '../../components/ActionButton';
 import Loaded from '../../components/Loaded';
 import LongList from '../../components/LongList';
+import NoMatches from '../../components/NoMatches';
 import RadioRow from '../../components/RadioRow';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
-import StateMessage from '../../components/StateMessage';
 import { useCloseScreen } from '../../components/form/useCloseScreen';
 import { changeAccountAtom } from '../../state/account';
 import { useGovernorates } from '../../state/governorates';
@@ -54,7 +54,7 @@ const GovernoratePicker = () => {
                 <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
               </>
             }
-            empty={<StateMessage icon="magnify" title={t('common.noMatches')} />}
+            empty={<NoMatches />}
             renderRow={({ id, name }) => (
               <RadioRow
                 title={name}

@@ -1,5 +1,5 @@
 import { formatDay } from '../../i18n/format';
-import { useToday } from '../../state/subscriptions';
+import { useToday } from '../../state/clock';
 
 /** Names a trip's day unless it is today: near midnight, or with no signal, a list holds others. */
 export const useOtherDay = () => {

@@ -1,4 +1,4 @@
-import { EXPIRY_REMINDER_DAYS } from '../../../domain/limits';
+import { EXPIRY_REMINDER_DAYS, EXPIRY_REMINDER_HOUR } from '../../../domain/limits';
 import { addDaysTo, HOUR, MINUTE, timeAt } from '../../../domain/time';
 import i18n from '../../i18n';
 import { formatDay } from '../../i18n/format';
@@ -7,8 +7,6 @@ import { outlookFor } from '../tracking/outlook';
 
 // A reminder stands in for an alert that the server can't bring to a closed app in time. Each of
 // these gives one for an active subscription, with `dueAt` by the server's clock, or null.
-
-const EXPIRY_REMINDER_HOUR = 9;
 
 export const expiryReminder = (subscription, { organization }) => {
   // Its renewal is already in review.

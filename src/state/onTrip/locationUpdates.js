@@ -18,7 +18,7 @@ const findProblem = (get) =>
     .catch(() => 'failed');
 
 /** Turns location updates on if the phone lets it, and records why not. It never prompts. */
-export const resumeUpdatesAtom = atom(null, async (get, set) => {
+const resumeUpdatesAtom = atom(null, async (get, set) => {
   const notice = { title: i18n.t('trips.notice.title'), body: i18n.t('trips.notice.body') };
   const problem = await findProblem(get);
   try {

@@ -6,7 +6,7 @@ import { SHARING_INTERVAL } from '../../../domain/position';
 import { dateAt, DAY, MINUTE, SECOND } from '../../../domain/time';
 import { createLineWatcher } from '../../api/createLineWatcher';
 import { useApi } from '../api';
-import { serverNow, useNow } from '../clock';
+import { serverNow, useToday } from '../clock';
 import { probeServerAtom } from '../connection';
 import { socketAtom, useSocketEvent } from '../socket';
 import { hasTrip, withAnswer, withPush } from './mergeLive';
@@ -67,7 +67,7 @@ const usePushes = (lineId) => {
 
 const useRefetchAtMidnight = ({ data, refetch }) => {
   const { utcOffsetMinutes } = useUser().organization;
-  const today = dateAt(useNow(MINUTE), utcOffsetMinutes);
+  const today = useToday();
   const isOfAnotherDay = Boolean(data) && dateAt(data.serverTime, utcOffsetMinutes) !== today;
 
   useEffect(() => {

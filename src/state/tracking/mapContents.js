@@ -12,7 +12,7 @@ const rangeOf = (degrees) => {
 };
 
 /** The middle and the size, in degrees, of a view that holds all those places. */
-export const frameAround = (places) => {
+const frameAround = (places) => {
   const [lat, latSpan] = rangeOf(places.map((place) => place.lat));
   const [lng, lngSpan] = rangeOf(places.map((place) => place.lng));
   return { lat, lng, latSpan, lngSpan };

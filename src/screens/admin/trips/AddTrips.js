@@ -10,7 +10,7 @@ import Options from '../../../components/form/Options';
 import { useCloseScreen } from '../../../components/form/useCloseScreen';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useWrite } from '../../../state/api';
-import { useToday } from '../../../state/subscriptions';
+import { useToday } from '../../../state/clock';
 import { useToast } from '../../../state/toast';
 
 const SUNDAY_TO_THURSDAY = [0, 1, 2, 3, 4];

@@ -5,7 +5,6 @@ import { Text } from 'react-native-paper';
 
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
-import ErrorNote from '../../../components/ErrorNote';
 import Note from '../../../components/Note';
 import { offerAtom, settleOfferAtom } from '../../../state/signIn/offer';
 import { useSensor } from '../../../state/signIn/sensor';
@@ -30,13 +29,13 @@ const FingerprintOffer = () => {
   return (
     <Dialog
       title={t('auth.offerTitle', { context: kind })}
+      error={error}
       dismissLabel={t('auth.notNow')}
       onDismiss={() => settleOffer({ isWanted: false })}
       action={<ActionButton label={t('auth.turnOn')} onPress={accept} onError={setError} />}>
       <Text variant="bodyLarge">{t('auth.offerBody', { context: kind })}</Text>
       <Note icon={icon} text={t('auth.anyFinger', { context: kind })} />
       {whyNot && <Note tone="warning" text={whyNot} />}
-      <ErrorNote error={error} />
     </Dialog>
   );
 };

@@ -1,11 +1,9 @@
 import { useSetAtom } from 'jotai';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import AskFirstButton from '../../../components/AskFirstButton';
 import { firstNameOf } from '../../../i18n/names';
 import { forgetAccountAtom } from '../../../state/signIn/signOut';
 import common from '../../../styles/common';
@@ -15,23 +13,19 @@ import { colors, radius, space } from '../../../styles/theme';
 const RememberedAccount = ({ user }) => {
   const { t } = useTranslation();
   const forgetAccount = useSetAtom(forgetAccountAtom);
-  const [isAsking, setIsAsking] = useState(false);
 
   return (
     <View style={[common.wrap, styles.account]}>
       <Text variant="titleSmall">{firstNameOf(user.name)}</Text>
-      <Button kind="text" label={t('auth.forgetPhone')} onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <ConfirmDialog
-          title={t('auth.forgetTitle')}
-          body={t('auth.forgetBody', { name: user.name })}
-          label={t('auth.forget')}
-          kind="danger"
-          worksOffline
-          onConfirm={forgetAccount}
-          onDismiss={() => setIsAsking(false)}
-        />
-      )}
+      <AskFirstButton
+        kind="text"
+        label={t('auth.forgetPhone')}
+        title={t('auth.forgetTitle')}
+        body={t('auth.forgetBody', { name: user.name })}
+        confirmLabel={t('auth.forget')}
+        worksOffline
+        onConfirm={forgetAccount}
+      />
     </View>
   );
 };

@@ -7,7 +7,7 @@ import LongList from '../../../components/LongList';
 import Screen from '../../../components/Screen';
 import StateMessage from '../../../components/StateMessage';
 import { useInbox } from '../../../state/alerts/inbox';
-import { useToday } from '../../../state/subscriptions';
+import { useToday } from '../../../state/clock';
 
 const Inbox = () => {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { search } from '../../../../domain/search';
 import { SECOND } from '../../../../domain/time';
 import Loaded from '../../../components/Loaded';
 import LongList from '../../../components/LongList';
+import NoMatches from '../../../components/NoMatches';
 import Screen from '../../../components/Screen';
 import SearchBox from '../../../components/SearchBox';
-import StateMessage from '../../../components/StateMessage';
 import { useLinesToFollow } from '../../../state/tracking/useLinesToFollow';
 import NoLinesToFollow from '../components/NoLinesToFollow';
 
@@ -21,7 +21,6 @@ const LinePicker = ({ navigation }) => {
   const { t } = useTranslation();
   const { queries, lines, ownLineIds } = useLinesToFollow(KEEP_FRESH);
   const [query, setQuery] = useState('');
-  const noMatches = <StateMessage icon="magnify" title={t('common.noMatches')} />;
 
   return (
     <Screen title={t('tracking.chooseLine')} scrolls={false}>
@@ -32,7 +31,7 @@ const LinePicker = ({ navigation }) => {
             header={
               <SearchBox label={t('tracking.searchLines')} value={query} onChangeText={setQuery} />
             }
-            empty={lines.length > 0 ? noMatches : <NoLinesToFollow />}
+            empty={lines.length > 0 ? <NoMatches /> : <NoLinesToFollow />}
             renderRow={(line) => (
               <LineChoice
                 line={line}

@@ -16,7 +16,7 @@ const Lines = ({ navigation }) => {
     <Screen title={t('rider.lines')} scrolls={!governorateId}>
       {governorateId ? (
         <>
-          <GovernorateRow governorateId={governorateId} onChange={pickGovernorate} />
+          <GovernorateRow onChange={pickGovernorate} />
           <LineList governorateId={governorateId} />
         </>
       ) : (

@@ -5,8 +5,8 @@ import { Text } from 'react-native-paper';
 import { daysBetween } from '../../../../domain/time';
 import Button from '../../../components/Button';
 import { formatMoney } from '../../../i18n/format';
+import { useToday } from '../../../state/clock';
 import { isActive } from '../../../state/subscriptionRules';
-import { useToday } from '../../../state/subscriptions';
 import { useNextStep } from '../useNextStep';
 
 const BUTTONS = {

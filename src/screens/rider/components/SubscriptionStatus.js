@@ -4,8 +4,8 @@ import { Text } from 'react-native-paper';
 
 import Tag from '../../../components/Tag';
 import { formatDate } from '../../../i18n/format';
+import { useToday } from '../../../state/clock';
 import { hasEnded, statusOn } from '../../../state/subscriptionRules';
-import { useToday } from '../../../state/subscriptions';
 import common from '../../../styles/common';
 
 const TAGS = {

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import LanguageDialog from '../../../components/LanguageDialog';
 import Panel from '../../../components/Panel';
 import Row from '../../../components/Row';
-import { useGovernorates } from '../../../state/governorates';
-import { useUser } from '../../../state/user';
+import { useOwnGovernorate } from '../../../state/governorates';
 
 const Preferences = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { governorateId } = useUser();
-  const governorate = useGovernorates().data?.find(({ id }) => id === governorateId);
+  const governorate = useOwnGovernorate();
   const [isChangingLanguage, setIsChangingLanguage] = useState(false);
 
   return (

@@ -1,9 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import AskFirstButton from '../../../components/AskFirstButton';
 import { isOnTripAtom } from '../../../state/onTrip/ownSharing';
 import { fingerprintIdAtom } from '../../../state/signIn/remembered';
 import { useSensor } from '../../../state/signIn/sensor';
@@ -20,24 +18,17 @@ const SignOutButton = ({ kind }) => {
   const isOnTrip = useAtomValue(isOnTripAtom);
   const fingerprintId = useAtomValue(fingerprintIdAtom);
   const signOut = useSetAtom(signOutAtom);
-  const [isAsking, setIsAsking] = useState(false);
   const consequence = consequenceOf({ isOnTrip, fingerprintId });
 
   return (
-    <>
-      <Button kind={kind} label={t('settings.signOut')} onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <ConfirmDialog
-          title={t('settings.signOutTitle')}
-          body={t(`settings.signingOut.${consequence}`, { context: sensor.kind })}
-          label={t('settings.signOut')}
-          kind="danger"
-          worksOffline
-          onConfirm={signOut}
-          onDismiss={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <AskFirstButton
+      kind={kind}
+      label={t('settings.signOut')}
+      title={t('settings.signOutTitle')}
+      body={t(`settings.signingOut.${consequence}`, { context: sensor.kind })}
+      worksOffline
+      onConfirm={signOut}
+    />
   );
 };
 

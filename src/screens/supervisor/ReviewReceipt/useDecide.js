@@ -11,13 +11,13 @@ export const useDecide = (receiptId) => {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const sendReview = useSendReview(receiptId);
-  const showToast = useToast();
+  const toast = useToast();
   const showError = useShowError();
 
   return async (review) => {
     try {
       await sendReview(review);
-      showToast(t(`scanning.${review.status}`));
+      toast(t(`scanning.${review.status}`));
     } catch (error) {
       if (!FINAL_REFUSALS.includes(error.code)) throw error;
       showError(error);

@@ -15,7 +15,6 @@ export const createFakeStorage = () => {
     removeItem: async (key) => {
       values.delete(key);
     },
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
   };

@@ -5,15 +5,13 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import LineBadge from '../../../../components/LineBadge';
 import Tag from '../../../../components/Tag';
 import { useDirectionName } from '../../../../i18n/useDirectionName';
-import { useFavouriteLines } from '../../../../state/favourites';
 import common from '../../../../styles/common';
 import { space } from '../../../../styles/theme';
-import FavouriteButton from '../../components/FavouriteButton';
+import FavouriteLineButton from '../../components/FavouriteLineButton';
 
 const LineChoice = ({ line, isOwn, onPress }) => {
   const { t } = useTranslation();
   const directionName = useDirectionName();
-  const favourites = useFavouriteLines();
   const facts = [directionName(line.direction), isOwn && t('tracking.yourLine')];
 
   return (
@@ -34,11 +32,7 @@ const LineChoice = ({ line, isOwn, onPress }) => {
           </View>
         </View>
       </TouchableRipple>
-      <FavouriteButton
-        name={line.name}
-        isFavourite={favourites.has(line.id)}
-        onPress={() => favourites.toggle({ id: line.id })}
-      />
+      <FavouriteLineButton line={line} />
     </View>
   );
 };

@@ -4,12 +4,12 @@ import { Text } from 'react-native-paper';
 
 import Panel from '../../../../components/Panel';
 import Row from '../../../../components/Row';
-import { useGovernorates } from '../../../../state/governorates';
+import { useOwnGovernorate } from '../../../../state/governorates';
 import { colors, space } from '../../../../styles/theme';
 
-const GovernorateRow = ({ governorateId, onChange }) => {
+const GovernorateRow = ({ onChange }) => {
   const { t } = useTranslation();
-  const governorate = useGovernorates().data?.find(({ id }) => id === governorateId);
+  const governorate = useOwnGovernorate();
 
   return (
     <Panel holdsRows style={styles.panel}>

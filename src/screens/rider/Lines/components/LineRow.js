@@ -10,13 +10,13 @@ import { useDirectionName } from '../../../../i18n/useDirectionName';
 const LineRow = ({ line }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nameDirection = useDirectionName();
+  const directionName = useDirectionName();
 
   return (
     <Row
       start={<LineBadge line={line} />}
       title={line.name}
-      description={`${nameDirection(line.direction)} · ${t('common.stops', { count: line.stopCount })}`}
+      description={`${directionName(line.direction)} · ${t('common.stops', { count: line.stopCount })}`}
       onPress={() => navigation.navigate('LineDetail', { lineId: line.id })}>
       {line.monthlyPrice !== null && (
         <Text variant="titleSmall">

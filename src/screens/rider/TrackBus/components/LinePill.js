@@ -6,16 +6,14 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import LineBadge from '../../../../components/LineBadge';
 import TitlePill from '../../../../components/TitlePill';
 import { useDirectionName } from '../../../../i18n/useDirectionName';
-import { useFavouriteLines } from '../../../../state/favourites';
 import common from '../../../../styles/common';
 import { colors, floatingShadow, radius, space, TOUCH_SIZE } from '../../../../styles/theme';
-import FavouriteButton from '../../components/FavouriteButton';
+import FavouriteLineButton from '../../components/FavouriteLineButton';
 
 const LinePill = ({ line }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const directionName = useDirectionName();
-  const favourites = useFavouriteLines();
   if (!line) return <TitlePill title={t('tracking.title')} />;
 
   return (
@@ -41,11 +39,7 @@ const LinePill = ({ line }) => {
           </View>
         </View>
       </TouchableRipple>
-      <FavouriteButton
-        name={line.name}
-        isFavourite={favourites.has(line.id)}
-        onPress={() => favourites.toggle({ id: line.id })}
-      />
+      <FavouriteLineButton line={line} />
     </TitlePill>
   );
 };

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import ComingBuses from './ComingBuses';
-import RetryLive from './RetryLive';
 import TapArea from './TapArea';
 import IconButton from '../../../../components/IconButton';
+import RetryButton from '../../../../components/RetryButton';
 import { useFavouriteStops } from '../../../../state/favourites';
 import common from '../../../../styles/common';
 import { colors, radius, space } from '../../../../styles/theme';
@@ -57,7 +57,7 @@ const StopSummary = ({ ride, outlook, isOpen, onToggle }) => {
         </TapArea>
       </View>
       <ComingBuses outlook={outlook} />
-      {outlook.needsRetry && <RetryLive />}
+      {outlook.needsRetry && <RetryButton icon="refresh" style={styles.retry} />}
     </>
   );
 };
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   stop: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.m },
+  retry: { marginHorizontal: space.l, marginVertical: space.s },
 });
 
 export default StopSummary;

@@ -4,10 +4,8 @@ import CancelTrip from './CancelTrip';
 import NewTimeField from './NewTimeField';
 import TripField from './TripField';
 import LineBadge from '../../../../components/LineBadge';
-import Screen from '../../../../components/Screen';
-import LeaveGuard from '../../../../components/form/LeaveGuard';
+import FormScreen from '../../../../components/form/FormScreen';
 import SelectField from '../../../../components/form/SelectField';
-import Submit from '../../../../components/form/Submit';
 import TextField from '../../../../components/form/TextField';
 import { useDirectionName } from '../../../../i18n/useDirectionName';
 import { useUpdateForm } from '../useUpdateForm';
@@ -25,7 +23,7 @@ const UpdateForm = ({ lines, trips, about }) => {
   }));
 
   return (
-    <Screen title={t('trips.postUpdate')} footer={<Submit form={form} label={t('trips.send')} />}>
+    <FormScreen form={form} title={t('trips.postUpdate')} submitLabel={t('trips.send')}>
       <SelectField form={form} name="lineId" label={t('trips.line')} options={lineOptions} />
       <TripField form={form} trips={lineTrips} chosenTrip={trip} />
       <TextField
@@ -37,8 +35,7 @@ const UpdateForm = ({ lines, trips, about }) => {
       />
       {trip && <NewTimeField form={form} trip={trip} />}
       {trip && <CancelTrip trip={trip} getMessage={() => form.getValues('text')} />}
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -12,12 +12,12 @@ const BoardByHand = ({ rider, trip, onDismiss }) => {
   const { t } = useTranslation();
   const store = useStore();
   const { haptics } = useDevice();
-  const showToast = useToast();
+  const toast = useToast();
   const { subscriptionId, name } = rider;
 
   const board = () => {
     const verdict = judgeRider(rider, { trip, log: store.get(scanLogAtom) });
-    showToast(`${name}: ${describeScan(verdict, trip.utcOffsetMinutes)}`);
+    toast(`${name}: ${describeScan(verdict, trip.utcOffsetMinutes)}`);
     if (verdict.result !== 'boarded') {
       haptics.refuse();
       return;

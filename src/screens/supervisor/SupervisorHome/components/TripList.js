@@ -8,8 +8,8 @@ import Shortcuts from './Shortcuts';
 import TripListRow from './TripListRow';
 import { MINUTE } from '../../../../../domain/time';
 import ListCell from '../../../../components/ListCell';
+import NoMatches from '../../../../components/NoMatches';
 import SearchBox from '../../../../components/SearchBox';
-import StateMessage from '../../../../components/StateMessage';
 import { useNow } from '../../../../state/clock';
 import { useOwnTripId } from '../../../../state/onTrip/ownSharing';
 import { usePullToRefresh } from '../../../../state/usePullToRefresh';
@@ -43,7 +43,6 @@ const TripList = ({ trips, children }) => {
       )}
     </View>
   );
-  const noMatches = <StateMessage icon="magnify" title={t('common.noMatches')} />;
 
   // A trip that is started far down the list moves to its top.
   const list = useRef(null);
@@ -60,7 +59,7 @@ const TripList = ({ trips, children }) => {
       renderItem={({ item }) => <TripListRow row={item} />}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header}
-      ListEmptyComponent={isSearching ? noMatches : null}
+      ListEmptyComponent={isSearching ? <NoMatches /> : null}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
