@@ -4,6 +4,7 @@ import { HISTORY_TRIPS, learnRoad } from './arrivals/learnRoad.js';
 import { summariseTrip } from './arrivals/summariseTrip.js';
 import { before, DAY, MINUTE } from '../../domain/time.js';
 import { queryAll } from '../database/query.js';
+import { utcOffsetIn } from '../localTime.js';
 import { routeOf } from '../trips/tripRecords.js';
 
 const TRAIL_LIFE = 30 * DAY;
@@ -26,6 +27,12 @@ export const learnFromTrip = async (db, trip, endedAt) => {
   );
 };
 
+// Rush hour follows the clocks, so a 07:00 trip in winter is matched with one at 07:00 in summer.
+const onClocksOf = ({ timeZone, utcOffsetMinutes }, summary) => {
+  const minutesPutForward = utcOffsetMinutes - utcOffsetIn(timeZone, new Date(summary.departsAt));
+  return { ...summary, departsAt: summary.departsAt - minutesPutForward * MINUTE };
+};
+
 // Only trips that ended before this one began count, so every server learns the same road for it.
 const readRoad = async (db, trip) => {
   const history = await queryAll(
@@ -34,7 +41,7 @@ const readRoad = async (db, trip) => {
      ORDER BY ended_at DESC LIMIT $3`,
     [trip.lineId, trip.startedAt, HISTORY_TRIPS]
   );
-  const summaries = history.map((row) => row.summary);
+  const summaries = history.map((row) => onClocksOf(trip, row.summary));
   return learnRoad(routeOf(trip), summaries);
 };
 

@@ -7,15 +7,15 @@ import { placePartWay } from '../../../server/tracking/progress/geometry.js';
 import { at, clock, TODAY } from '../../support/clock.js';
 import { newLine, STOPS } from '../../support/lines.js';
 import { restartServer, server, setUpServer } from '../../support/server.js';
-import { endTrip, liveTrip, runningTrip, sendFix } from '../../support/trips.js';
+import { endTrip, liveTrip, newTrip, runningTrip, sendFix } from '../../support/trips.js';
 
 setUpServer();
 
 afterEach(() => jest.restoreAllMocks());
 
 /** A steady drive from A to D, with a fix each minute. The timetable allows it 15 minutes. */
-const runOf = (date, minutes) => {
-  const departsAt = at('07:00', date).getTime();
+const runOf = (date, minutes, departAt = '07:00') => {
+  const departsAt = at(departAt, date).getTime();
   const fixes = Array.from({ length: minutes + 1 }, (_, minute) => ({
     ...placePartWay(STOPS[0], STOPS[3], minute / minutes),
     at: departsAt + minute * MINUTE,
@@ -50,6 +50,16 @@ const tripWithHistory = async () => {
   return startOn(line, TODAY);
 };
 
+/** Gives the line a run's history without driving it through the API. */
+const rememberRun = async (line, { date, departAt, minutes }) => {
+  const trip = await newTrip({ line, date, departAt });
+  const run = runOf(date, minutes, departAt);
+  await server.pool.query(
+    'INSERT INTO trip_summaries (trip_id, line_id, ended_at, summary) VALUES ($1, $2, $3, $4)',
+    [trip.id, line.id, new Date(run.fixes.at(-1).at), summariseTrip(run.route, run.fixes)]
+  );
+};
+
 const estimatesOf = async (trip) =>
   (await liveTrip(trip)).stops.map(({ expectedAt }) => expectedAt && Date.parse(expectedAt));
 
@@ -82,6 +92,20 @@ test('expects a line that always runs slow to run slow, also after a restart', a
   await restartServer();
 
   expect((await estimatesOf(trip)).at(-1)).toBeGreaterThan(at('07:20').getTime());
+});
+
+test('still expects the 07:00 rush at 07:00 once summer time begins', async () => {
+  const line = await newLine();
+  for (let day = 18; day <= 29; day++) {
+    await rememberRun(line, { date: `2027-04-${day}`, departAt: '06:00', minutes: 12 });
+    await rememberRun(line, { date: `2027-04-${day}`, departAt: '07:00', minutes: 24 });
+  }
+  clock.set(new Date('2027-05-02T07:00+03:00'));
+  const trip = await runningTrip({ line, date: '2027-05-02' });
+
+  await sendFix(trip, STOPS[0]);
+
+  expect((await estimatesOf(trip)).at(-1) - clock.now()).toBeGreaterThan(20 * MINUTE);
 });
 
 test("reads a line's history once for a trip, not for each fix", async () => {
