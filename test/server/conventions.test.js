@@ -64,3 +64,12 @@ test("gives riders their organization's payment note", async () => {
 
   expect(rider.organization.paymentNote).toBe('Pay at window 3.');
 });
+
+test("leaves another organization's payment note alone", async () => {
+  const outsider = await newRider();
+  const { admin } = await newOrganization();
+
+  await admin.call('PATCH /admin/organization', { paymentNote: 'Pay at window 3.' });
+
+  expect((await outsider.call('GET /account')).organization.paymentNote).toBe('');
+});

@@ -103,6 +103,19 @@ test('refuses an address that has used up its sign-ins', async () => {
   expect(await tryLogin(rider)).toMatchObject(TOO_MANY);
 });
 
+test('believes no forwarded address while it trusts no proxy', async () => {
+  const { phone } = await newRider();
+  await useUp('signInsByAddress');
+
+  const { status } = await fetch(`${server.url}/auth/login`, {
+    method: 'POST',
+    headers: { 'X-Forwarded-For': '192.0.2.1' },
+    body: JSON.stringify({ phone, password: PASSWORD }),
+  });
+
+  expect(status).toBe(429);
+});
+
 test('refuses an address that has used up its reset requests', async () => {
   await requestCode({ phone: newPhone() });
 

@@ -43,6 +43,16 @@ test('marks who has boarded', async () => {
   ]);
 });
 
+test('does not mark a rider who boarded an earlier trip', async () => {
+  const earlier = await runningTrip();
+  const rider = await subscribedRider({ line: earlier.line });
+  await scanPass(earlier, rider.passToken);
+
+  const { items } = await rosterOf(await runningTrip({ line: earlier.line, departAt: '07:30' }));
+
+  expect(items).toMatchObject([{ boardedAt: null }]);
+});
+
 test('holds all that a phone needs to board a pass offline', async () => {
   const trip = await runningTrip();
   const rider = await subscribedRider({ line: trip.line });

@@ -4,6 +4,7 @@ import { inTransaction } from '../../../server/database/query.js';
 import { at, clock, START } from '../../support/clock.js';
 import { newRider } from '../../support/people.js';
 import { callerWith, runJobs, server, setUpServer } from '../../support/server.js';
+import { subscribedRider } from '../../support/subscriptions.js';
 
 setUpServer();
 
@@ -65,6 +66,16 @@ test('marks an alert and the older ones read, but not a newer one', async () => 
     unreadCount: 1,
     items: [{ readAt: null }, { readAt }, { readAt }],
   });
+});
+
+test("leaves other people's older alerts unread", async () => {
+  const classmate = await subscribedRider();
+  await sendAlert('Alert');
+  const { items } = await rider.call('GET /inbox');
+
+  await rider.call('POST /inbox/read', { upTo: items[0].id });
+
+  expect(await classmate.call('GET /inbox')).toMatchObject({ unreadCount: 1 });
 });
 
 test('keeps an alert whose moment has passed from the background check', async () => {

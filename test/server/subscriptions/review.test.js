@@ -1,7 +1,7 @@
 import { passPublicKey, readPass } from '../../../domain/pass.js';
 import { at, clock } from '../../support/clock.js';
 import { newLine, newSupervisor } from '../../support/lines.js';
-import { SECRETS, setUpServer } from '../../support/server.js';
+import { SECRETS, server, setUpServer } from '../../support/server.js';
 import {
   approve,
   pendingReceipt,
@@ -28,6 +28,16 @@ test("lists the pending receipts of a supervisor's lines, oldest first", async (
     { riderName: 'Salma', amountDue: 600, planKind: 'monthly', renewal: false },
     { riderName: 'Omar' },
   ]);
+});
+
+test('lists only the receipts after a cursor', async () => {
+  const { id, line } = await pendingReceipt({ name: 'Salma' });
+  await pendingReceipt({ line, name: 'Omar' });
+  const { rows } = await server.pool.query('SELECT serial FROM receipts WHERE id = $1', [id]);
+
+  const { items } = await line.organization.admin.call(`GET /receipts?after=${rows[0].serial}`);
+
+  expect(items).toMatchObject([{ riderName: 'Omar' }]);
 });
 
 test("activates a subscription from the organization's today for the plan's days", async () => {

@@ -106,6 +106,14 @@ test("refuses to move a trip to another trip's time", async () => {
   expect(body.code).toBe('trip_exists');
 });
 
+test('refuses to move a trip to a day that is over', async () => {
+  const { id, line } = await newTrip();
+
+  const { body } = await asAdmin(line, `PATCH /admin/trips/${id}`, { date: '2027-02-06' });
+
+  expect(body.code).toBe('date_passed');
+});
+
 test.each(['PATCH', 'DELETE'])('refuses to %s a trip that has started', async (method) => {
   const { id, line } = await runningTrip();
 
@@ -129,4 +137,23 @@ test('deletes a trip and the later ones at its time', async () => {
   await asAdmin(line, `DELETE /admin/trips/${items[1].id}?andLater=true`);
 
   expect(timesOf(await readPage(line))).toEqual(['2027-02-07 07:00', '2027-02-21 15:00']);
+});
+
+test('spares a later trip that has run', async () => {
+  const { id, line } = await newTrip();
+  clock.set(at('07:00', '2027-02-08'));
+  await runningTrip({ line, date: '2027-02-08' });
+
+  await asAdmin(line, `DELETE /admin/trips/${id}?andLater=true`);
+
+  expect(timesOf(await readPage(line))).toEqual(['2027-02-08 07:00']);
+});
+
+test("spares another line's later trips at the same time", async () => {
+  const { id, line } = await newTrip();
+  const other = await newTrip({ date: '2027-02-08' });
+
+  await asAdmin(line, `DELETE /admin/trips/${id}?andLater=true`);
+
+  expect(timesOf(await readPage(other.line))).toEqual(['2027-02-08 07:00']);
 });
