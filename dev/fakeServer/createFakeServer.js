@@ -18,6 +18,11 @@ export const refusal = (status, code, details) =>
 
 const wait = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
+const givingUp = ({ timeout, signal }) =>
+  signal
+    ? new Promise((resolve) => signal.addEventListener('abort', () => resolve()))
+    : wait(timeout);
+
 const patternOf = (route) => new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
 
 const readRequest = (routes, { method, url, params, data, headers }) => {
@@ -56,7 +61,7 @@ export const createFakeServer = ({ user = aUser() } = {}) => {
   };
 
   const adapter = async (config) => {
-    const reply = isReachable && (await Promise.race([replyTo(config), wait(config.timeout)]));
+    const reply = isReachable && (await Promise.race([replyTo(config), givingUp(config)]));
     if (!reply) throw new AxiosError('No answer', AxiosError.ERR_NETWORK, config);
     const response = { ...reply, headers: { 'server-time': now().toISOString() }, config };
     if (reply.status < 400) return response;

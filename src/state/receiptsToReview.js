@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi, useWrite } from './api';
 import { usePagedList } from './queries';
+import { whileItMoves } from '../api/whileItMoves';
 
 const PENDING = '/receipts?status=pending';
 // A whole photo is too many arguments for one call.
@@ -32,7 +33,9 @@ export const useReceiptPhoto = (receiptId) => {
   return useQuery({
     queryKey: [`/receipts/${receiptId}/image`],
     queryFn: ({ queryKey: [path] }) =>
-      callApi(`GET ${path}`, undefined, { responseType: 'arraybuffer' }).then(toDataUri),
+      whileItMoves((options) =>
+        callApi(`GET ${path}`, undefined, { ...options, responseType: 'arraybuffer' })
+      ).then(toDataUri),
     // A photo never changes, so only one that failed is read again.
     staleTime: ({ state }) => (state.data ? 'static' : 0),
     gcTime: 0,

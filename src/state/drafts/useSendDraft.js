@@ -1,6 +1,7 @@
 import { useSetAtom } from 'jotai';
 
 import { removeDraftAtom, useDraft } from './drafts';
+import { whileItMoves } from '../../api/whileItMoves';
 import { useWrite } from '../api';
 import { useDevice } from '../device';
 import { useListReceipt } from '../subscriptions';
@@ -20,7 +21,9 @@ export const useSendDraft = (subscriptionId) => {
     body.append('reference', reference);
     body.append('image', await photos.partOf(draft.photo));
 
-    const receipt = await write(`POST /subscriptions/${subscriptionId}/receipt`, body);
+    const receipt = await whileItMoves((options) =>
+      write(`POST /subscriptions/${subscriptionId}/receipt`, body, options)
+    );
     listReceipt(receipt);
     await removeDraft(subscriptionId);
   };
