@@ -49,7 +49,10 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   // Hermes has it, but the shared config does not list it.
-  { files: ['src/**/*.js'], languageOptions: { globals: { btoa: 'readonly' } } },
+  {
+    files: ['src/**/*.js'],
+    languageOptions: { globals: { AbortController: 'readonly', btoa: 'readonly' } },
+  },
   { files: ['dev/preview/**/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['domain/**/*.js'],
