@@ -48,10 +48,12 @@ export default defineConfig([
     files: ['{server,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
-  // Hermes has it, but the shared config does not list it.
+  // React Native has these, but the shared config does not list them.
   {
     files: ['src/**/*.js'],
-    languageOptions: { globals: { AbortController: 'readonly', btoa: 'readonly' } },
+    languageOptions: {
+      globals: { AbortController: 'readonly', btoa: 'readonly', TextEncoder: 'readonly' },
+    },
   },
   { files: ['dev/preview/**/*.js'], languageOptions: { globals: globals.browser } },
   {

@@ -5,6 +5,7 @@ import { useStore } from 'jotai';
 import { useState } from 'react';
 
 import { deviceAtom } from './device';
+import { serializeCache } from './serializeCache';
 import { userIdAtom } from './user';
 import { DAY, SECOND } from '../../domain/time';
 
@@ -35,7 +36,11 @@ const createCache = (storage, userId) => ({
     defaultOptions: { queries: { gcTime: Infinity, staleTime: 5 * SECOND, retry: false } },
   }),
   persistOptions: {
-    persister: createAsyncStoragePersister({ storage, key: cacheKeyOf(userId) }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: cacheKeyOf(userId),
+      serialize: serializeCache,
+    }),
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
   },

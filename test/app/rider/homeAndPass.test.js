@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { photographPass } from './photographPass';
 import { homeWith, REJECTED, UNPAID } from './riderWorld';
-import { aSubscription, BADGE, idNumber } from '../../../dev/fakeServer/records';
+import { aLine, aSubscription, BADGE, idNumber, listOf } from '../../../dev/fakeServer/records';
 import { PASS_SIGNING_KEY } from '../../../dev/fakeServer/usualAnswers';
 import { signPass } from '../../../domain/pass';
 import { DAY, SECOND } from '../../../domain/time';
@@ -107,6 +107,21 @@ describe('Boarding pass', () => {
 
     expect(screen.getByLabelText('Boarding pass QR code')).toBeOnTheScreen();
     expect(screen.getByText('Valid until 3 March 2027')).toBeOnTheScreen();
+  });
+
+  test('opens with no signal after more was read than Android can keep', async () => {
+    const overTwoMegabytes = listOf([aLine({ padding: 'م'.repeat(1_100_000) })]);
+    const world = await homeWith([aSubscription()], {
+      answers: { 'GET /lines': overTwoMegabytes },
+    });
+    await press(/^Lines/);
+    await passTime(2 * SECOND);
+
+    await loseSignal(world);
+    await restart(world.phone);
+    await press('Boarding pass');
+
+    expect(screen.getByLabelText('Boarding pass QR code')).toBeOnTheScreen();
   });
 
   test('says so when its date has passed with no signal', async () => {

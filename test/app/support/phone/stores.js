@@ -1,4 +1,5 @@
 const ANDROID_CAPACITY = 6_000_000;
+const LARGEST_THAT_ANDROID_READS = 2 * 1024 * 1024;
 
 export const createFakeStorage = () => {
   const values = new Map();
@@ -6,7 +7,11 @@ export const createFakeStorage = () => {
   const storage = {
     values,
     capacity: ANDROID_CAPACITY,
-    getItem: async (key) => values.get(key) ?? null,
+    getItem: async (key) => {
+      const isTooBig = Buffer.byteLength(values.get(key) ?? '') > LARGEST_THAT_ANDROID_READS;
+      if (isTooBig) throw new Error('Row too big to fit into CursorWindow');
+      return values.get(key) ?? null;
+    },
     setItem: async (key, value) => {
       const size = [...new Map(values).set(key, value).values()].join('').length;
       if (size > storage.capacity) throw new Error('database or disk is full');
