@@ -11,6 +11,8 @@ import Dialog from '../Dialog';
 import SearchBox from '../SearchBox';
 
 const SEARCHABLE_FROM = 10;
+// A dialog draws all of its rows at once, and hundreds would freeze a cheap phone.
+const MOST_SHOWN = 60;
 
 /** A choice of many `options`, made in a dialog. */
 const SelectField = ({ form, name, label, hint, options }) => {
@@ -43,8 +45,11 @@ const SelectField = ({ form, name, label, hint, options }) => {
           {options.length >= SEARCHABLE_FROM && (
             <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
           )}
-          <Options options={matches} chosen={field.value} onChoose={choose} />
+          <Options options={matches.slice(0, MOST_SHOWN)} chosen={field.value} onChoose={choose} />
           {matches.length === 0 && <Text variant="bodyLarge">{t('common.noMatches')}</Text>}
+          {matches.length > MOST_SHOWN && (
+            <Text variant="bodyLarge">{t('common.searchForRest')}</Text>
+          )}
         </Dialog>
       )}
     </Field>

@@ -10,6 +10,7 @@ export default {
   search: 'بحث',
   clearSearch: 'مسح البحث',
   noMatches: 'لا توجد نتائج مطابقة',
+  searchForRest: 'استخدم البحث للوصول إلى الباقي',
   choose: 'اختر',
   loading: 'جارٍ التحميل',
   settings: 'الإعدادات',

@@ -10,6 +10,7 @@ export default {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches that',
+  searchForRest: 'Search to find the rest',
   choose: 'Choose',
   loading: 'Loading',
   settings: 'Settings',

@@ -154,6 +154,19 @@ describe('Post update', () => {
     expect(noticesOn(server)).toMatchObject([{ lineId: dokki.id, tripId: null, newTime: null }]);
   });
 
+  test('reaches by search a line that is too far down to be listed', async () => {
+    const { server } = await openToday();
+    const lines = tripsOnLines(61).map(({ line }) => aLine(line));
+    server.answer('GET /lines/supervised', listOf([aLine(), ...lines]));
+    await writeUpdate();
+    await press(/^Line/);
+    await screen.findByText('Search to find the rest');
+
+    await type('Search', 'Route 60');
+
+    expect(screen.getByRole('radio', { name: /Route 60/ })).toBeOnTheScreen();
+  });
+
   test('needs a message', async () => {
     await openToday();
     await writeUpdate('  ');
