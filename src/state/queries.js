@@ -1,9 +1,12 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApi } from './api';
 
 const itemsOf = (list) => list.items;
 const itemsOfPages = ({ pages }) => pages.flatMap(itemsOf);
+const firstPageOf = (list) =>
+  list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) };
 
 /** The server's answer to `GET path`: cached first, refreshed behind. Its query key is `[path]`. */
 export const useRecord = (path, options) => {
@@ -25,4 +28,11 @@ export const usePagedList = (path, options) => {
     select: itemsOfPages,
     ...options,
   });
+};
+
+/** A paged list on the screen that scrolls it. A refresh reads every page, so leaving keeps one. */
+export const useScrolledList = (path) => {
+  const queryClient = useQueryClient();
+  useEffect(() => () => queryClient.setQueryData([path], firstPageOf), [queryClient, path]);
+  return usePagedList(path);
 };

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi, useWrite } from './api';
-import { usePagedList } from './queries';
+import { usePagedList, useScrolledList } from './queries';
 import { whileItMoves } from '../api/whileItMoves';
 
 const PENDING = '/receipts?status=pending';
@@ -26,6 +26,8 @@ const withoutReceipt = (list, receiptId) => ({
 });
 
 export const useReceiptsToReview = () => usePagedList(PENDING);
+
+export const useScrolledReceipts = () => useScrolledList(PENDING);
 
 /** The photo as a URI. It comes like any call, which renews an old token, and is never stored. */
 export const useReceiptPhoto = (receiptId) => {

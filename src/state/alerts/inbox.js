@@ -2,25 +2,15 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useDevice } from '../device';
-import { usePagedList } from '../queries';
+import { usePagedList, useScrolledList } from '../queries';
 
 const PATH = '/inbox';
 
 const unreadCountOf = ({ pages }) => pages[0].unreadCount;
 
-const firstPageOf = (list) =>
-  list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) };
-
 export const useUnreadCount = () => usePagedList(PATH, { select: unreadCountOf }).data ?? 0;
 
-export const useInbox = () => {
-  const queryClient = useQueryClient();
-
-  // The bell shares this query, and would go on reading every page that was ever scrolled to.
-  useEffect(() => () => queryClient.setQueryData([PATH], firstPageOf), [queryClient]);
-
-  return usePagedList(PATH);
-};
+export const useInbox = () => useScrolledList(PATH);
 
 /** Reads again what an alert may have changed. A catch-up of many alerts causes one read. */
 export const useRefreshOnAlert = () => {

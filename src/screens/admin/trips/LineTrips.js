@@ -5,13 +5,13 @@ import Row from '../../../components/Row';
 import StateMessage from '../../../components/StateMessage';
 import Tag from '../../../components/Tag';
 import { formatDay } from '../../../i18n/format';
-import { usePagedList } from '../../../state/queries';
+import { useScrolledList } from '../../../state/queries';
 import ListScreen from '../components/ListScreen';
 
 const LineTrips = ({ navigation, route }) => {
   const { lineId } = route.params;
   const { t } = useTranslation();
-  const tripsQuery = usePagedList(`/admin/lines/${lineId}/trips`);
+  const tripsQuery = useScrolledList(`/admin/lines/${lineId}/trips`);
 
   return (
     <ListScreen

@@ -5,11 +5,11 @@ import Loaded from '../../../components/Loaded';
 import LongList from '../../../components/LongList';
 import Screen from '../../../components/Screen';
 import StateMessage from '../../../components/StateMessage';
-import { useReceiptsToReview } from '../../../state/receiptsToReview';
+import { useScrolledReceipts } from '../../../state/receiptsToReview';
 
 const ReviewReceipts = ({ navigation }) => {
   const { t } = useTranslation();
-  const receiptsQuery = useReceiptsToReview();
+  const receiptsQuery = useScrolledReceipts();
 
   return (
     <Screen title={t('scanning.reviewReceipts')} scrolls={false}>
