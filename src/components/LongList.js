@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import ListCell from './ListCell';
+import { useNextPage } from '../state/useNextPage';
 import { usePullToRefresh } from '../state/usePullToRefresh';
 import { colors, radius, space } from '../styles/theme';
 
@@ -15,10 +16,7 @@ const FOLLOW_NEW_ROWS = { disabled: true };
  */
 const LongList = ({ items, renderRow, header, empty, pagedQuery }) => {
   const pullToRefresh = usePullToRefresh();
-
-  const readNextPage = () => {
-    if (pagedQuery?.hasNextPage && !pagedQuery.isFetching) pagedQuery.fetchNextPage();
-  };
+  const readNextPage = useNextPage(pagedQuery);
 
   const renderItem = ({ item, index }) => (
     <View style={[styles.row, index === 0 && styles.first, item === items.at(-1) && styles.last]}>

@@ -121,6 +121,24 @@ describe('the inbox', () => {
     expect(await screen.findByText('An older one.')).toBeOnTheScreen();
   });
 
+  test('reads the next page though the end was reached during a refresh', async () => {
+    const { phone, server } = await fakeWorld();
+    const firstPage = listOf([anInboxItem({ body: 'A newer one.', readAt: at('06:00') })], {
+      next: '41',
+    });
+    server.answer('GET /inbox', firstPage);
+    await launch(phone);
+    await passTime(10 * SECOND);
+    server.delay('GET /inbox', 5 * SECOND, firstPage);
+    await press(/^Notifications/);
+    const row = await screen.findByText('A newer one.');
+
+    await act(async () => fireEvent(row, 'endReached'));
+    await passTime(6 * SECOND);
+
+    expect(server.requestsTo('GET /inbox').at(-1).query.after).toBe('41');
+  });
+
   test('says when it is empty', async () => {
     await openInbox(listOf([]));
 
