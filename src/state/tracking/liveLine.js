@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery, useQueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 
@@ -42,6 +42,11 @@ const usePushes = (lineId) => {
   useEffect(() => {
     if (!watcher) return undefined;
     const queryKey = [pathOf(lineId)];
+    // Every open screen hears the same push, and each write saves the whole cache on the phone.
+    const keepPush = (line, push) => {
+      const pushedLine = replaceEqualDeep(line, withPush(line, push));
+      if (pushedLine !== line) queryClient.setQueryData(queryKey, pushedLine);
+    };
     const leave = watcher.listen(lineId, {
       onLine: (answer) => {
         queryClient.setQueryData(queryKey, (line) => withAnswer(line, answer));
@@ -50,7 +55,7 @@ const usePushes = (lineId) => {
       },
       onTrip: (push) => {
         const line = queryClient.getQueryData(queryKey);
-        if (hasTrip(line, push.trip)) queryClient.setQueryData(queryKey, withPush(line, push));
+        if (hasTrip(line, push.trip)) keepPush(line, push);
         else watcher.ask(lineId);
         checkClock(push.serverTime);
       },
