@@ -48,12 +48,17 @@ test('every refusal of the server has words in the app', () => {
 });
 
 test.each([
-  [0, 'أقل من دقيقة'],
-  [1, 'دقيقة واحدة'],
-  [2, 'دقيقتان'],
-  [3, '3 دقائق'],
-  [11, '11 دقيقةً'],
-  [100, '100 دقيقة'],
-])('says %i minutes in Arabic with no built-in plural rules', (count, words) => {
-  expect(i18n.t('common.minutes', { count, lng: 'ar' })).toBe(words);
-});
+  [0, 'zero', 'أقل من دقيقة'],
+  [1, 'one', 'دقيقة واحدة'],
+  [2, 'two', 'دقيقتان'],
+  [3, 'few', '3 دقائق'],
+  [11, 'many', '11 دقيقة'],
+  [100, 'other', '100 دقيقة'],
+])(
+  'says %i minutes in the Arabic form "%s" with no built-in plural rules',
+  (count, form, words) => {
+    const said = i18n.t('common.minutes', { count, lng: 'ar', returnDetails: true });
+
+    expect(said).toMatchObject({ exactUsedKey: `common.minutes_${form}`, res: words });
+  }
+);

@@ -35,7 +35,7 @@ export default {
   minutes_one: 'دقيقة واحدة',
   minutes_two: 'دقيقتان',
   minutes_few: '{{count}} دقائق',
-  minutes_many: '{{count}} دقيقةً',
+  minutes_many: '{{count}} دقيقة',
   minutes_other: '{{count}} دقيقة',
   days_zero: 'أقل من يوم',
   days_one: 'يوم واحد',
