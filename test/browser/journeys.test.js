@@ -68,7 +68,7 @@ test('a test login finds a demo bus under way', async () => {
 
   await app.press('Track bus');
 
-  expect(await app.see(/updated/)).toMatch(/^Live/);
+  expect(await app.see(/^Live · updated/)).toMatch(/(just now|ago)$/);
 });
 
 test('one touch opens the pass when the server cannot be reached', async () => {
