@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 const KEY = 'announced';
 // Far more than the server ever offers again, which is the newest 20 unread.
 const MOST_REMEMBERED = 200;
-// The expiry reminder is left to its hour, since the server raises that alert at midnight.
+// These know more about the bus than the reminder did when it was scheduled.
 const REPLACE_BUS_REMINDER = ['bus_near', 'trip_cancelled'];
 
 /** A reminder and the server's alert of the same news share an id, so only one of them is shown. */
